@@ -1,0 +1,45 @@
+const UNTRANSPILED_PACKAGES = [
+  '.*react-native.*',
+  'expo.*',
+  '@expo',
+  '@react-navigation',
+  '@gluestack-ui',
+  '@shopify',
+  'nativewind',
+  'crypto-es',
+  'standard-navigation',
+];
+
+const sharedOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/catalog/', '<rootDir>/dist/'],
+  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/platform/'],
+      transform: {
+        '\\.m?[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+      },
+      setupFiles: ['<rootDir>/test/setup/hermes-globals.ts'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'ios',
+      preset: 'jest-expo/ios',
+      resolver: 'react-native-worklets/jest/resolver',
+      testMatch: ['**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/test/setup/hermes-globals.ts',
+      ],
+    },
+  ],
+};
