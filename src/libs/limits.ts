@@ -13,3 +13,7 @@ export const MAX_TEXT_LENGTH = 10_000;
 export const MAX_RECENT_SEARCH_COUNT = 10;
 export const MAX_CATALOG_BYTE_COUNT = 5 * 1024 * 1024;
 export const DELETED_RETENTION_DAYS = 30;
+
+/** The image limits in the units that messages show. */
+export const MAX_IMAGE_MEGABYTES = MAX_IMAGE_BYTE_COUNT / 1024 / 1024;
+export const MAX_IMAGE_MEGAPIXELS = MAX_IMAGE_PIXEL_COUNT / 1_000_000;

@@ -1,0 +1,51 @@
+import { OverlayContainer } from '@gluestack-ui/core/overlay/aria';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+interface ModalLayerProps {
+  role: 'dialog' | 'alertdialog';
+  'aria-label': string;
+  isOpen: boolean;
+  progress: SharedValue<number>;
+  onClose: () => void;
+}
+
+/** What sheets and dialogs share: the portal, backdrop, keyboard avoidance and modality. */
+export function ModalLayer({
+  role,
+  'aria-label': ariaLabel,
+  isOpen,
+  progress,
+  onClose,
+  children,
+}: PropsWithChildren<ModalLayerProps>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+
+  return (
+    <OverlayContainer role={role} aria-modal aria-label={ariaLabel} onAccessibilityEscape={onClose}>
+      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          testID="backdrop"
+          onPress={() => onClose()}
+          className="flex-1 bg-black/50"
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset, for which the content already has padding.
+        keyboardVerticalOffset={-insets.bottom}
+        pointerEvents="box-none"
+        style={{ flex: 1, paddingTop: insets.top + 8 }}
+      >
+        {children}
+      </KeyboardAvoidingView>
+      {/* Blocks a second press while the exit animation runs. */}
+      {!isOpen && <View className="absolute inset-0" />}
+    </OverlayContainer>
+  );
+}

@@ -1,0 +1,17 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { LibraryPage } from '@/src/pages/library.page';
+
+import type { TabParamList } from './navigation.type';
+import { TabBar } from './tab-bar.component';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+      <Tab.Screen name="Library" component={LibraryPage} />
+    </Tab.Navigator>
+  );
+}
