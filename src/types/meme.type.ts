@@ -43,6 +43,11 @@ export interface Tag {
   memeCount: number;
 }
 
+export interface SelectionTag extends Tag {
+  /** How many of the selected memes have the tag. */
+  selectedCount: number;
+}
+
 export type MemeFilter =
   | { type: 'all' }
   | { type: 'untagged' }

@@ -1,5 +1,5 @@
 import type { Language } from './language.type';
-import type { MemeSource } from './meme.type';
+import type { ImageInfo, MemeSource, OcrStatus } from './meme.type';
 import type { OcrLanguage } from './platform';
 
 export type RecordState = 'live' | 'softDeleted' | 'purged';
@@ -13,6 +13,8 @@ export interface TagEntry {
   addedAt: number;
   removedAt: number | null;
 }
+
+export type NewTag = Pick<TagEntry, 'name' | 'curatedLanguages'>;
 
 /** `user` marks a correction or an explicit Re-run. */
 export type TextOrigin = 'automatic' | 'user';
@@ -40,11 +42,19 @@ export interface MemeRecord {
   text: RecordText | null;
 }
 
+/** The fields of a meme row that a record does not determine. */
+export interface LocalFields extends ImageInfo {
+  id: string;
+  sortKey: number;
+  filePath: string;
+  ocrStatus: OcrStatus;
+}
+
 /** A record with its device-local bookkeeping. */
 export interface StoredRecord {
   record: MemeRecord;
   /** Null for a tombstone. */
-  row: { id: string; sortKey: number; filePath: string } | null;
+  row: LocalFields | null;
   needsPush: boolean;
   remoteVersion: string | null;
 }
