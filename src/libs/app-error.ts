@@ -11,6 +11,7 @@ export type ErrorCode =
   | 'imageTooManyPixels'
   | 'imageUndecodable'
   | 'recognitionTimeout'
+  | 'textTooLong'
   // Tags and search
   | 'tagEmpty'
   | 'tagTooLong'

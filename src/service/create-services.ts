@@ -1,0 +1,60 @@
+import type { Platform } from '@/src/types/platform';
+
+import { createImportService, type ImportService } from './import.service';
+import { createMaintenanceService, type MaintenanceService } from './maintenance.service';
+import { createMemeService, type MemeService } from './meme.service';
+import { openServiceContext } from './open-context';
+import { createRecognitionService, type RecognitionService } from './recognition.service';
+import { createSaveService, type SaveService } from './save.service';
+import type { ServiceContext } from './service-context';
+import { createSettingsService, type SettingsService } from './settings.service';
+import { createShareService, type ShareService } from './share.service';
+import { createTagService, type TagService } from './tag.service';
+
+export interface Services extends ServiceContext {
+  importService: ImportService;
+  maintenanceService: MaintenanceService;
+  memeService: MemeService;
+  recognitionService: RecognitionService;
+  saveService: SaveService;
+  settingsService: SettingsService;
+  shareService: ShareService;
+  tagService: TagService;
+  /** Call once. Until then, the services work only on request. */
+  startBackgroundJobs(): void;
+  /** Waits for the running jobs, then closes the database. */
+  stopServices(): Promise<void>;
+}
+
+export async function createServices(platform: Platform): Promise<Services> {
+  const context = await openServiceContext(platform);
+  const settingsService = await createSettingsService(context);
+  const memeService = createMemeService(context);
+  const tagService = createTagService(context);
+  const saveService = createSaveService(context);
+  const importService = createImportService(context, saveService);
+  const recognitionService = createRecognitionService(context);
+  const shareService = createShareService(context);
+  const maintenanceService = createMaintenanceService(context);
+
+  return {
+    ...context,
+    importService,
+    maintenanceService,
+    memeService,
+    recognitionService,
+    saveService,
+    settingsService,
+    shareService,
+    tagService,
+    startBackgroundJobs() {
+      recognitionService.startQueue();
+      maintenanceService.startMaintenance();
+    },
+    async stopServices() {
+      context.events.emit('stopping');
+      await context.jobs.stopJobs();
+      await context.database.close();
+    },
+  };
+}

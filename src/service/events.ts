@@ -1,0 +1,29 @@
+import mitt, { type Emitter } from 'mitt';
+
+import type { Settings } from '@/src/types/settings.type';
+
+/**
+ * - `state`: a meme was saved, soft-deleted, restored, purged, moved or linked to the catalog.
+ * - `text`: its recognised text or its recognition status changed.
+ */
+export type ChangeAspect = 'state' | 'tags' | 'text' | 'shares';
+
+export interface LibraryChange {
+  memeIds: string[];
+  aspects: ChangeAspect[];
+}
+
+type EventPayloads = {
+  /** Emitted after the commit. */
+  libraryChanged: LibraryChange;
+  settingsChanged: Settings;
+  foregrounded: undefined;
+  /** A service with a timer or a platform listener releases it on this event. */
+  stopping: undefined;
+};
+
+export type ServiceEvents = Emitter<EventPayloads>;
+
+export function createServiceEvents(): ServiceEvents {
+  return mitt<EventPayloads>();
+}
