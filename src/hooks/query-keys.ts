@@ -1,0 +1,14 @@
+import type { Language } from '@/src/types/language.type';
+import type { MemeFilter } from '@/src/types/meme.type';
+
+export const queryKeys = {
+  memeLists: () => ['memeList'] as const,
+  memeList: (filter: MemeFilter) => ['memeList', filter] as const,
+  meme: (memeId: string) => ['meme', memeId] as const,
+  totals: () => ['totals'] as const,
+  tags: () => ['tags'] as const,
+  tag: (tagId: string | null) => ['tag', tagId] as const,
+  tagCount: () => ['tagCount'] as const,
+  topTags: (language: Language, limit: number) => ['topTags', language, limit] as const,
+  selectionTags: (memeIds: string[]) => ['selectionTags', memeIds] as const,
+};
