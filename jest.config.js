@@ -40,6 +40,7 @@ module.exports = {
         'react-native-gesture-handler/jestSetup',
         '<rootDir>/test/setup/hermes-globals.ts',
       ],
+      setupFilesAfterEnv: ['<rootDir>/test/setup/screens.ts'],
     },
   ],
 };

@@ -1,0 +1,33 @@
+import '@shopify/flash-list/jestSetup';
+
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+configure({ asyncUtilTimeout: 15_000 });
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// Metro compiles the style sheet; Jest has no use for it.
+jest.mock('@/global.css', () => ({}));
+
+// Returns every Zustand store to its initial state between tests, as Zustand's guide advises.
+jest.mock('zustand', () => {
+  const zustand = jest.requireActual('zustand');
+  function createTrackedStore(initializer) {
+    const store = zustand.create(initializer);
+    mockStores.add(store);
+    return store;
+  }
+  return {
+    ...zustand,
+    create: initializer => (initializer ? createTrackedStore(initializer) : createTrackedStore),
+  };
+});
+
+const mockStores = new Set();
+
+beforeEach(() => mockStores.forEach(store => store.setState(store.getInitialState(), true)));
