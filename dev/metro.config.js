@@ -1,0 +1,19 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const repositoryRoot = path.join(__dirname, '..');
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [repositoryRoot];
+config.resolver.blockList = [
+  ...config.resolver.blockList,
+  /[\\/](\.dev-data|test-results|catalog[\\/]node_modules)[\\/]/,
+];
+
+module.exports = withNativeWind(config, {
+  input: path.join(repositoryRoot, 'global.css'),
+  configPath: path.join(repositoryRoot, 'tailwind.config.js'),
+  disableTypeScriptGeneration: true,
+  inlineRem: 16,
+});
