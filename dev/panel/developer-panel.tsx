@@ -5,10 +5,12 @@ import { deviceAddress } from '@/dev/browser/device';
 import { CloudSection } from './cloud-section';
 import { CatalogSection, ClockSection, DeviceSection, RecognitionSection } from './device-sections';
 import { PhotosSection } from './photos-section';
+import { SamplesSection } from './samples-section';
 import { StoreSection } from './store-section';
 import { useDevice } from './use-device';
 
 const SECTIONS = [
+  SamplesSection,
   DeviceSection,
   ClockSection,
   RecognitionSection,

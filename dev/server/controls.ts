@@ -4,6 +4,8 @@ import type { BillingState } from '@/dev/stand-ins/billing-service';
 import type { CloudState } from '@/dev/stand-ins/sync-store';
 import type { Volume } from '@/dev/stand-ins/volume';
 import { hashBytes } from '@/dev/stand-ins/file-store';
+import type { Language } from '@/src/types/language.type';
+import type { Meme } from '@/src/types/meme.type';
 import type { BuildConfiguration, Directories } from '@/src/types/platform';
 import type { FakeOcrService } from '@/test/support/fake-ocr-service';
 import type { PhotoAsset, PhotosState } from '@/test/support/fake-photos-album';
@@ -11,6 +13,7 @@ import type { FakeShareSheet } from '@/test/support/fake-sheets';
 import type { FakeSystemService } from '@/test/support/fake-system';
 
 import { type Device, endSession, type PreviewState } from './device';
+import { listSampleMemes, type SeedMeme, seedMemes } from './seed';
 
 /** Every setting and fault of a device's stand-ins. */
 export interface DeviceState {
@@ -54,6 +57,9 @@ export interface DeviceOutputs {
 export interface DeviceControls {
   /** Gives the device to the calling page, and ends the session of the previous one. */
   startSession(): Promise<Session>;
+  listSampleMemes(memeCount: number, language: Language): Promise<SeedMeme[]>;
+  /** Ends the current session, so the app must restart afterwards. */
+  seedMemes(seeds: SeedMeme[]): Promise<Meme[]>;
   getState(): DeviceState;
   updateState(changes: DeviceStateChanges): void;
   getOutputs(): DeviceOutputs;
@@ -115,6 +121,11 @@ export function createControls(device: Device): DeviceControls {
       device.sessionId = randomUUID();
       const { fileStore, configuration } = platform;
       return { id: device.sessionId, directories: fileStore.directories, configuration };
+    },
+    listSampleMemes,
+    async seedMemes(seeds) {
+      await endSession(device);
+      return seedMemes(platform, seeds);
     },
     getState: () => getState(device),
     updateState(changes) {
