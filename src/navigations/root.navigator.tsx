@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AboutPage } from '@/src/pages/about.page';
+import { LanguagePage } from '@/src/pages/language.page';
+
 import type { RootStackParamList } from './navigation.type';
 import { TabNavigator } from './tab.navigator';
 
@@ -11,6 +14,8 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Language" component={LanguagePage} />
+      <Stack.Screen name="About" component={AboutPage} />
     </Stack.Navigator>
   );
 }

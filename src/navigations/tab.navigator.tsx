@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { LibraryPage } from '@/src/pages/library.page';
+import { SettingsPage } from '@/src/pages/settings.page';
 
 import type { TabParamList } from './navigation.type';
 import { TabBar } from './tab-bar.component';
@@ -12,6 +13,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Library" component={LibraryPage} />
+      <Tab.Screen name="Settings" component={SettingsPage} />
     </Tab.Navigator>
   );
 }

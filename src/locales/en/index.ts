@@ -1,3 +1,4 @@
 export { common } from './common';
 export { errors } from './errors';
 export { library } from './library';
+export { settings } from './settings';
