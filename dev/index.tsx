@@ -21,6 +21,8 @@ if (wideWindowQuery.matches && !isFramed) {
   registerRootComponent(Workbench);
 } else {
   const platformPromise = startDevice();
+  // The language selects the Chinese or Japanese form of a Han glyph.
+  document.documentElement.lang = navigator.language;
   document.body.classList.toggle('preview-framed', isFramed);
   registerRootComponent(() => <Phone platformPromise={platformPromise} isFramed={isFramed} />);
 }

@@ -42,8 +42,8 @@
   width: 134px;
   height: 5px;
   border-radius: 3px;
-  background: #fff;
-  mix-blend-mode: difference;
+  color-scheme: light dark;
+  background: light-dark(#111, #eee);
 }
 
 .preview-sheet {

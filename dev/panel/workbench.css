@@ -4,6 +4,7 @@
   --tint: light-dark(#e3f7f3, #173836);
   color-scheme: light dark;
   display: flex;
+  flex: 1;
   align-items: flex-start;
   justify-content: center;
   gap: 32px;
@@ -18,6 +19,8 @@
 }
 
 .workbench iframe {
+  position: sticky;
+  top: 0;
   flex: none;
   box-sizing: content-box;
   width: 393px;

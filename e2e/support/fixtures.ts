@@ -27,11 +27,11 @@ export const test = baseTest.extend<Fixtures>({
   locale: ({ language }, provide) => provide(BROWSER_LOCALES[language]),
   t: ({ language }, provide) => provide(createI18n(language).t),
 
-  async createPreview({ language, baseURL = '' }, provide) {
+  async createPreview({ language, baseURL }, provide) {
     const pageErrors: Error[] = [];
     await provide(async (page, address) => {
       page.on('pageerror', error => pageErrors.push(error));
-      const preview = new Preview(page, address, language, baseURL);
+      const preview = new Preview(page, address, language, String(baseURL));
       await preview.updateState({ preview: { ocrEngine: 'fixed' } });
       return preview;
     });
