@@ -3,12 +3,17 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+const OUTPUT_DIRECTORIES = ['.dev-data', 'dist', 'dev/dist', 'test-results'];
+
 const repositoryRoot = path.join(__dirname, '..');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [repositoryRoot];
+// A write to a watched directory would refresh the running app.
 config.resolver.blockList = [
   ...config.resolver.blockList,
-  /[\\/](\.dev-data|test-results|catalog[\\/]node_modules)[\\/]/,
+  ...OUTPUT_DIRECTORIES.map(
+    name => new RegExp(`^${path.join(repositoryRoot, name).replace(/\W/g, '\\$&')}(/|$)`),
+  ),
 ];
 
 module.exports = withNativeWind(config, {
