@@ -1,7 +1,12 @@
 import '@shopify/flash-list/jestSetup';
 
+import { TextDecoder } from 'node:util';
+
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
+
+// The preset installs Expo's UTF-8-only decoder, and the stand-in HEIC codec needs UTF-16.
+globalThis.TextDecoder = TextDecoder;
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });

@@ -6,6 +6,7 @@ import {
   MAX_QUERY_LENGTH,
   MAX_TAG_LENGTH,
   MAX_TAGS_PER_MEME,
+  MAX_TEXT_LENGTH,
 } from '../../libs/limits';
 
 export const errors: Record<ErrorCode, string> = {
@@ -21,6 +22,7 @@ export const errors: Record<ErrorCode, string> = {
   imageTooManyPixels: `The image is larger than ${MAX_IMAGE_MEGAPIXELS} megapixels.`,
   imageUndecodable: 'The image is damaged and can’t be opened.',
   recognitionTimeout: 'Reading the text took too long. Try again.',
+  textTooLong: `The text can have up to ${MAX_TEXT_LENGTH} characters.`,
   tagEmpty: 'Type a tag first.',
   tagTooLong: `A tag can have up to ${MAX_TAG_LENGTH} characters.`,
   tagLimitReached: `A meme can have up to ${MAX_TAGS_PER_MEME} tags.`,

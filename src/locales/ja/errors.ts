@@ -5,6 +5,7 @@ import {
   MAX_QUERY_LENGTH,
   MAX_TAG_LENGTH,
   MAX_TAGS_PER_MEME,
+  MAX_TEXT_LENGTH,
 } from '../../libs/limits';
 import type { Translation } from '../translation.type';
 
@@ -21,6 +22,7 @@ export const errors: Translation<'errors'> = {
   imageTooManyPixels: `画像が${MAX_IMAGE_MEGAPIXELS}メガピクセルを超えています。`,
   imageUndecodable: '画像が破損しているため開けません。',
   recognitionTimeout: '文字の読み取りに時間がかかりすぎました。もう一度お試しください。',
+  textTooLong: `テキストは${MAX_TEXT_LENGTH}文字以内で入力してください。`,
   tagEmpty: 'タグを入力してください。',
   tagTooLong: `タグは${MAX_TAG_LENGTH}文字以内で入力してください。`,
   tagLimitReached: `1つのミームに付けられるタグは${MAX_TAGS_PER_MEME}個までです。`,

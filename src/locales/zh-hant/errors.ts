@@ -5,6 +5,7 @@ import {
   MAX_QUERY_LENGTH,
   MAX_TAG_LENGTH,
   MAX_TAGS_PER_MEME,
+  MAX_TEXT_LENGTH,
 } from '../../libs/limits';
 import type { Translation } from '../translation.type';
 
@@ -19,6 +20,7 @@ export const errors: Translation<'errors'> = {
   imageTooManyPixels: `圖片超過 ${MAX_IMAGE_MEGAPIXELS} 百萬像素。`,
   imageUndecodable: '圖片已損毀，無法開啟。',
   recognitionTimeout: '辨識文字的時間過長，請再試一次。',
+  textTooLong: `文字最多 ${MAX_TEXT_LENGTH} 個字。`,
   tagEmpty: '請先輸入標籤。',
   tagTooLong: `標籤最多 ${MAX_TAG_LENGTH} 個字。`,
   tagLimitReached: `每張梗圖最多 ${MAX_TAGS_PER_MEME} 個標籤。`,
