@@ -8,6 +8,8 @@ interface MemeSelection {
   scope: string;
   isSelecting: boolean;
   startSelection: () => void;
+  /** Call it when the list changes, so that no hidden meme stays selected. */
+  deselectAll: () => void;
 }
 
 /** Multi-select for the calling page. It ends when the page loses the focus. */
@@ -21,5 +23,6 @@ export function useMemeSelection(): MemeSelection {
     scope,
     isSelecting,
     startSelection: () => useSelectionStore.getState().startSelection(scope),
+    deselectAll: () => useSelectionStore.getState().setSelectedIds([]),
   };
 }

@@ -1,9 +1,10 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactElement, use, useEffect, useState } from 'react';
+import { type LayoutRectangle, View } from 'react-native';
 
 import { useFormat } from '@/src/hooks/use-format';
 import type { ColorToken } from '@/src/theme';
 
+import { RevealChipContext } from './chip-row.component';
 import { FadeIn } from './fade-in.component';
 import { Icon } from './icon.component';
 import { Pressable } from './pressable.component';
@@ -41,6 +42,14 @@ export function Chip({
   const { formatCount } = useFormat();
   const { classes, color } = VARIANTS[isSelected ? 'selected' : variant];
   const isFilter = variant === 'filter';
+  const revealChip = use(RevealChipContext);
+  const [layout, setLayout] = useState<LayoutRectangle>();
+
+  useEffect(() => {
+    if (isSelected && layout) {
+      revealChip?.(layout);
+    }
+  }, [isSelected, layout, revealChip]);
 
   return (
     <Pressable
@@ -48,7 +57,8 @@ export function Chip({
       aria-checked={isFilter ? isSelected : undefined}
       aria-label={ariaLabel ?? (count === undefined ? label : `${label}, ${formatCount(count)}`)}
       onPress={() => onPress()}
-      className="max-w-full justify-center py-[5px]"
+      onLayout={isFilter ? event => setLayout(event.nativeEvent.layout) : undefined}
+      className={`justify-center py-[5px] ${isFilter ? 'max-w-64' : 'max-w-full'}`}
     >
       <FadeIn>
         <View
@@ -67,25 +77,5 @@ export function Chip({
         </View>
       </FadeIn>
     </Pressable>
-  );
-}
-
-/** A horizontally scrolling group of filter chips. */
-export function ChipRow({
-  'aria-label': ariaLabel,
-  children,
-}: PropsWithChildren<{ 'aria-label': string }>): ReactElement {
-  return (
-    <View role="radiogroup" aria-label={ariaLabel}>
-      <ScrollView
-        horizontal
-        scrollsToTop={false}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-3 py-[5px]"
-      >
-        {children}
-      </ScrollView>
-    </View>
   );
 }

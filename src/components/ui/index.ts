@@ -1,7 +1,8 @@
 export { BarItem } from './bar-item.component';
 export { BottomBar } from './bottom-bar.component';
 export { Button } from './button.component';
-export { Chip, ChipRow } from './chip.component';
+export { ChipRow } from './chip-row.component';
+export { Chip } from './chip.component';
 export { Dialog } from './dialog.component';
 export { FadeIn } from './fade-in.component';
 export { FannedCards } from './fanned-cards.component';

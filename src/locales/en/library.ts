@@ -11,7 +11,6 @@ export const library = {
     mostSentMessage: 'The memes you share or copy most will be waiting here.',
     untaggedTitle: 'Everything is tagged',
     untaggedMessage: 'New memes without a tag will show up here.',
-    tagTitle: 'No memes with this tag',
     showAll: 'Show all memes',
   },
   tile: {

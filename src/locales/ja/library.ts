@@ -13,7 +13,6 @@ export const library: Translation<'library'> = {
     mostSentMessage: 'よく共有・コピーするミームがここに並びます。',
     untaggedTitle: 'すべてタグ付け済みです',
     untaggedMessage: 'タグのないミームがここに表示されます。',
-    tagTitle: 'このタグのミームはありません',
     showAll: 'すべてのミームを表示',
   },
   tile: {

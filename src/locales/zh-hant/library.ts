@@ -13,7 +13,6 @@ export const library: Translation<'library'> = {
     mostSentMessage: '你最常分享或拷貝的梗圖會出現在這裡。',
     untaggedTitle: '全都加上標籤了',
     untaggedMessage: '還沒加標籤的新梗圖會出現在這裡。',
-    tagTitle: '沒有這個標籤的梗圖',
     showAll: '顯示所有梗圖',
   },
   tile: {

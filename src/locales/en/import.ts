@@ -1,0 +1,23 @@
+export const importMessages = {
+  add: 'Add memes',
+  fromPhotos: 'Import from Photos',
+  progress: 'Importing {{position}}/{{totalCount}}…',
+  outcomes: { finished: 'Import finished', stopped: 'Import stopped', failed: 'Nothing imported' },
+  imported: 'Imported',
+  duplicates: 'Duplicates skipped',
+  failed: 'Failed',
+  photoName: 'Photo {{position}} of {{totalCount}}',
+  failures: {
+    fileEmpty: '{{name}} is an empty file',
+    fileMissing: '{{name}} couldn’t be loaded. Check your connection and try again',
+    fileTooLarge: '{{name}} is larger than {{megabyteCount}} MB',
+    formatUnsupported: '{{name}} isn’t a JPEG, PNG, HEIC, WebP or GIF',
+    imageTooManyPixels: '{{name}} is larger than {{megapixelCount}} megapixels',
+    imageUndecodable: '{{name}} is damaged and can’t be opened',
+    other: '{{name}}: {{reason}}',
+  },
+  moreFailures: 'And {{count, number}} more',
+  tagImported_one: 'Tag this meme',
+  tagImported_other: 'Tag these {{count, number}}',
+  importMore: 'Import more',
+};
