@@ -12,6 +12,13 @@ const BACKGROUND = '#808080';
 const CJK_PATTERN = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/u;
 const SPACE_INSIDE_CJK_PATTERN = /(?<=[^\p{ASCII}]) +(?=[^\p{ASCII}])/gu;
 
+/** Imported by variable, because the compiler would resolve the package to sources that fail to compile. */
+const PADDLE_OCR_PACKAGE = '@gutenye/ocr-node';
+
+interface PaddleOcr {
+  detect(path: string): Promise<{ text: string; mean: number; box?: number[][] }[]>;
+}
+
 interface Size {
   width: number;
   height: number;
@@ -60,9 +67,11 @@ async function runTesseract(
 
 /** PP-OCRv4 reads Latin and Chinese text. Its dictionary has few kana, so Tesseract runs too. */
 export async function createOcrEngine(): Promise<OcrService> {
-  const { default: PaddleOcr } = await import('@gutenye/ocr-node');
+  const paddlePackage: { default: { create(): Promise<PaddleOcr> } } = await import(
+    PADDLE_OCR_PACKAGE
+  );
   const [paddleOcr, japaneseWorker, chineseWorker] = await Promise.all([
-    PaddleOcr.create(),
+    paddlePackage.default.create(),
     createTesseractWorker('jpn'),
     createTesseractWorker('chi_tra'),
   ]);

@@ -32,7 +32,7 @@ export function Section({ title, status, children }: SectionProps): ReactElement
   );
 }
 
-export function Choice<Value>(
+export function Choice<Value extends string | number | null>(
   props: FieldProps<Value> & { options: Options<Value> },
 ): ReactElement {
   const { label, value, options, onChange } = props;
