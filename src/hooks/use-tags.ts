@@ -1,18 +1,31 @@
-import { useQuery, type QueryMeta, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  type QueryMeta,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useServices } from '@/src/providers/services.provider';
 import type { Language } from '@/src/types/language.type';
 import type { SelectionTag, Tag } from '@/src/types/meme.type';
+import type { TagMatch } from '@/src/types/search.type';
 
 import { queryKeys } from './query-keys';
 
 export const TAG_QUERY_META: QueryMeta = { dependsOn: ['state', 'tags'] };
 
-export function useTags(): UseQueryResult<Tag[]> {
-  const { tagService } = useServices();
+const FILTERED_TAG_LIMIT = 500;
+
+/** Every tag, most used first, when `query` is empty. */
+export function useFilteredTags(query: string): UseQueryResult<TagMatch[]> {
+  const { searchService, tagService } = useServices();
   return useQuery({
-    queryKey: queryKeys.tags(),
-    queryFn: tagService.listTags,
+    queryKey: queryKeys.filteredTags(query),
+    queryFn: async () =>
+      query === ''
+        ? (await tagService.listTags()).map(tag => ({ ...tag, ranges: [] }))
+        : searchService.searchTags(query, FILTERED_TAG_LIMIT),
+    placeholderData: keepPreviousData,
     meta: TAG_QUERY_META,
   });
 }

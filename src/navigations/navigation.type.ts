@@ -2,6 +2,20 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { MemeFilter } from '@/src/types/meme.type';
+
+export interface MemeDetailParams {
+  memeId: string;
+  /** The list to swipe through. Without it, the page shows one meme. */
+  list?: {
+    source: MemeFilter | { type: 'search'; query: string };
+    /** The start of the list, including `memeId`. */
+    loadedIds: string[];
+    /** Null when the caller does not know the exact length of the list. */
+    totalCount: number | null;
+  };
+}
+
 export type TabParamList = {
   /** `tagName` selects that tag's filter. Use `useOpenTag`. */
   Library: { tagName?: string } | undefined;
@@ -12,6 +26,9 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  MemeDetail: MemeDetailParams;
+  Tags: undefined;
+  RecentlyDeleted: undefined;
   Language: undefined;
   About: undefined;
 };

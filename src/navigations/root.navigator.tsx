@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 
 import { AboutPage } from '@/src/pages/about.page';
 import { LanguagePage } from '@/src/pages/language.page';
+import { MemeDetailPage } from '@/src/pages/meme-detail.page';
+import { RecentlyDeletedPage } from '@/src/pages/recently-deleted.page';
+import { TagsPage } from '@/src/pages/tags.page';
 
 import type { RootStackParamList } from './navigation.type';
 import { TabNavigator } from './tab.navigator';
@@ -14,6 +17,14 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen
+        name="MemeDetail"
+        component={MemeDetailPage}
+        // A swipe across the image pages through the list, so only the screen's edge goes back.
+        options={{ fullScreenGestureEnabled: false }}
+      />
+      <Stack.Screen name="Tags" component={TagsPage} />
+      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedPage} />
       <Stack.Screen name="Language" component={LanguagePage} />
       <Stack.Screen name="About" component={AboutPage} />
     </Stack.Navigator>

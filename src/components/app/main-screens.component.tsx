@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { TagEditorHost } from '@/src/components/tag-editor/tag-editor-sheet.component';
 import { RootNavigator } from '@/src/navigations/root.navigator';
 import { LanguageProvider } from '@/src/providers/language.provider';
 import { NavigationProvider } from '@/src/providers/navigation.provider';
@@ -15,6 +16,7 @@ export function MainScreens({ services }: { services: Services }): ReactElement 
         <NavigationProvider>
           <OverlayProvider>
             <RootNavigator />
+            <TagEditorHost />
           </OverlayProvider>
         </NavigationProvider>
       </LanguageProvider>

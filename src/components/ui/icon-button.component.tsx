@@ -5,6 +5,8 @@ import type { ColorToken } from '@/src/theme';
 import { Icon, type IconName } from './icon.component';
 import { Pressable } from './pressable.component';
 
+export const FILLED_ICON_BUTTON_CLASSES = 'h-[50px] w-[50px] rounded-control bg-background';
+
 interface IconButtonProps {
   icon: IconName;
   'aria-label': string;
@@ -27,8 +29,7 @@ export function IconButton({
   isDisabled = false,
   className = '',
 }: IconButtonProps): ReactElement {
-  const variantClasses =
-    variant === 'filled' ? 'h-[50px] w-[50px] rounded-control bg-background' : '';
+  const variantClasses = variant === 'filled' ? FILLED_ICON_BUTTON_CLASSES : '';
 
   return (
     <Pressable

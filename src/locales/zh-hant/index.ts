@@ -1,5 +1,8 @@
 export { common } from './common';
+export { deleted } from './deleted';
+export { detail } from './detail';
 export { errors } from './errors';
 export { importMessages as import } from './import';
 export { library } from './library';
 export { settings } from './settings';
+export { tags } from './tags';

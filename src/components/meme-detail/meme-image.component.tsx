@@ -1,0 +1,54 @@
+import { Image } from 'expo-image';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { fitContainer, type SizeVector } from 'react-native-zoom-toolkit';
+
+import { Icon, Text } from '@/src/components/ui';
+import { useMeme } from '@/src/hooks/use-memes';
+import { useServices } from '@/src/providers/services.provider';
+
+interface MemeImageProps {
+  memeId: string;
+  container: SizeVector<number>;
+}
+
+export function MemeImage({ memeId, container }: MemeImageProps): ReactElement {
+  const { t } = useTranslation();
+  const { memeService } = useServices();
+  const { data: meme } = useMeme(memeId);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  if (meme === null || hasFailed) {
+    return (
+      <View className="items-center gap-2 px-10">
+        <Icon name="image-off-outline" size={44} color="white" />
+        <Text variant="headline" color="white" maxFontSizeMultiplier={1.5} className="text-center">
+          {t('detail.missingTitle')}
+        </Text>
+        <Text variant="secondary" color="white" maxFontSizeMultiplier={1.5} className="text-center">
+          {meme ? t('detail.missingMessage') : t('detail.erasedMessage')}
+        </Text>
+      </View>
+    );
+  }
+  if (!meme) {
+    return <View />;
+  }
+
+  return (
+    // The light ground keeps black text on a transparent image legible.
+    <View className="bg-track" style={fitContainer(meme.width / meme.height, container)}>
+      <Image
+        alt=""
+        source={{ uri: memeService.getImageUri(meme) }}
+        contentFit="contain"
+        cachePolicy="memory"
+        useAppleWebpCodec={false}
+        accessibilityIgnoresInvertColors
+        style={{ flex: 1 }}
+        onError={() => setHasFailed(true)}
+      />
+    </View>
+  );
+}

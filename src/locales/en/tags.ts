@@ -1,0 +1,38 @@
+export const tags = {
+  title: 'Tags',
+  filter: 'Filter tags',
+  noMatch: 'No tag matches ‘{{query}}’',
+  deleted: 'Deleted the tag “{{name}}”',
+  empty: {
+    title: 'No tags yet',
+    message: 'Open a meme and tap Add tag, or select several in your library and tag them at once.',
+  },
+  edit: {
+    open: 'Edit {{name}}',
+    title: 'Edit tag',
+    name: 'Tag name',
+    hint_one: 'On {{count, number}} meme. Use another tag’s name to merge the two.',
+    hint_other: 'On {{count, number}} memes. Use another tag’s name to merge the two.',
+    rename: 'Rename',
+    delete: 'Delete tag',
+    mergeTitle: 'Merge into “{{target}}”?',
+    mergeMessage:
+      'Memes tagged “{{name}}” will be tagged “{{target}}” instead. This can’t be undone.',
+    merge: 'Merge',
+  },
+  editor: {
+    title: 'Edit tags',
+    titleMany_other: 'Tag {{count, number}} memes',
+    field: 'Add a tag',
+    hint: 'Press Return to add',
+    counter: '{{usedCount, number}} of {{totalCount, number}}',
+    add: 'Add “{{name}}”',
+    addMany_other: 'Add {{count, number}} tags',
+    remove: 'Remove {{name}}',
+    next: 'Next',
+    partialTitle: 'On some of them. Tap to add to all.',
+    someRefused_one: '{{count, number}} meme was skipped, as it would pass {{limit}} tags.',
+    someRefused_other: '{{count, number}} memes were skipped, as they would pass {{limit}} tags.',
+    firstUse: 'Try a mood, a topic or a friend’s name. Use commas to add several at once.',
+  },
+};
