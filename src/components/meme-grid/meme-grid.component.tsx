@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 
 import type { Meme } from '@/src/types/meme.type';
 
@@ -9,7 +9,7 @@ interface MemeGridProps extends GridSlots, Omit<MemeTileProps, 'meme'> {
   memes: readonly Meme[];
 }
 
-/** Keep `onOpen` and `renderStrip` stable, or every tile re-renders with the page. */
+/** Keep `renderStrip` stable, or every tile re-renders with the page. */
 export function MemeGrid({
   memes,
   onOpen,
@@ -17,9 +17,16 @@ export function MemeGrid({
   selectionScope,
   ...slots
 }: MemeGridProps): ReactElement {
+  // `onOpen` usually changes with the list, and that must not re-render the unchanged tiles.
+  const onOpenRef = useRef(onOpen);
+  useEffect(() => {
+    onOpenRef.current = onOpen;
+  });
+  const openMeme = useCallback((meme: Meme) => onOpenRef.current(meme), []);
+
   const renderTile = useCallback(
-    (meme: Meme) => <MemeTile {...{ meme, onOpen, renderStrip, selectionScope }} />,
-    [onOpen, renderStrip, selectionScope],
+    (meme: Meme) => <MemeTile onOpen={openMeme} {...{ meme, renderStrip, selectionScope }} />,
+    [openMeme, renderStrip, selectionScope],
   );
 
   return <TileGrid items={memes} renderTile={renderTile} {...slots} />;
