@@ -21,6 +21,9 @@ export type ErrorCode =
   | 'tooManyImages'
   | 'shareFailed'
   // Catalog
+  | 'catalogUnreachable'
+  | 'catalogInvalid'
+  | 'catalogTooLarge'
   | 'downloadFailed'
   // Archives
   | 'archiveDamaged'

@@ -1,5 +1,7 @@
 import type { Platform } from '@/src/types/platform';
 
+import { createCatalogService, type CatalogService } from './catalog.service';
+import { createCuratedService, type CuratedService } from './curated.service';
 import { createImportService, type ImportService } from './import.service';
 import { createMaintenanceService, type MaintenanceService } from './maintenance.service';
 import { createMemeService, type MemeService } from './meme.service';
@@ -12,6 +14,8 @@ import { createShareService, type ShareService } from './share.service';
 import { createTagService, type TagService } from './tag.service';
 
 export interface Services extends ServiceContext {
+  catalogService: CatalogService;
+  curatedService: CuratedService;
   importService: ImportService;
   maintenanceService: MaintenanceService;
   memeService: MemeService;
@@ -39,6 +43,8 @@ export async function createServices(platform: Platform): Promise<Services> {
 
   return {
     ...context,
+    catalogService: createCatalogService(context),
+    curatedService: createCuratedService(context, saveService, memeService),
     importService,
     maintenanceService,
     memeService,
