@@ -13,7 +13,7 @@ import type { FileStore, PhotoAccess, PhotosAlbum } from '@/src/types/platform';
 
 import { convertPathToUri } from './file-uri';
 import { mapNativeErrors, resolveOnErrorCode } from './native-error';
-import { createTemporaryPath } from './temporary-path';
+import { prepareTemporaryPath } from './temporary-path';
 
 /** An asset id of expo-media-library is this scheme followed by PhotoKit's local identifier. */
 const ASSET_ID_SCHEME = 'ph://';
@@ -51,7 +51,7 @@ async function findExistingAssets(assetIds: string[]): Promise<Asset[]> {
 
 /** `Asset.getUri` would give the edited rendition, whose hash matches no meme. */
 async function hashOriginal(fileStore: FileStore, assetId: string): Promise<string | null> {
-  const path = createTemporaryPath(fileStore);
+  const path = await prepareTemporaryPath(fileStore);
   try {
     const isExported = await photosModule.exportOriginal(
       assetId.slice(ASSET_ID_SCHEME.length),

@@ -5,7 +5,7 @@ import type { DocumentPicker, FileStore, ImagePicker, PickedFile } from '@/src/t
 
 import { convertUriToPath } from './file-uri';
 import { resolveOnErrorCode } from './native-error';
-import { createTemporaryPath } from './temporary-path';
+import { prepareTemporaryPath } from './temporary-path';
 
 interface PickerItem {
   uri?: string;
@@ -19,7 +19,7 @@ interface PickerItem {
 function collectFiles(fileStore: FileStore, items: PickerItem[]): Promise<PickedFile[]> {
   return Promise.all(
     items.map(async ({ uri, name }) => {
-      const path = createTemporaryPath(fileStore);
+      const path = await prepareTemporaryPath(fileStore);
       const pickedPath = uri && convertUriToPath(uri);
       if (pickedPath && (await fileStore.pathExists(pickedPath))) {
         await fileStore.moveFile(pickedPath, path);

@@ -5,6 +5,7 @@ import SQLite, {
 } from 'react-native-sqlite-storage';
 
 import { AppError, type ErrorCode } from '@/src/libs/app-error';
+import { awaitWithTimeout } from '@/src/libs/timeout';
 import type { SqlDatabase, SqlValue } from '@/src/types/platform';
 
 import { protectEmptyStrings, removeNulCharacters } from './sql-parameters';
@@ -23,25 +24,19 @@ function classifyError({ code, message }: SQLError): ErrorCode {
 
 /** Uses callbacks, because the library's promise resolves even when the open fails. */
 function openConnection(): Promise<SQLiteDatabase> {
-  return new Promise((resolve, reject) => {
-    // The library calls neither callback when sqlite3_open_v2 fails.
-    const timer = setTimeout(() => {
-      const message = `${DATABASE_NAME} did not open in ${OPEN_TIMEOUT_MILLISECONDS} ms`;
-      reject(new AppError('databaseUnreadable', message));
-    }, OPEN_TIMEOUT_MILLISECONDS);
-    SQLite.openDatabase(
-      // The default location is excluded from device backups.
-      { name: DATABASE_NAME, location: 'Library' },
-      connection => {
-        clearTimeout(timer);
-        resolve(connection);
-      },
-      error => {
-        clearTimeout(timer);
-        reject(new AppError('databaseUnreadable', error.message, { cause: error }));
-      },
+  const opening = new Promise<SQLiteDatabase>((resolve, reject) => {
+    // The default location is excluded from device backups.
+    SQLite.openDatabase({ name: DATABASE_NAME, location: 'Library' }, resolve, error =>
+      reject(new AppError('databaseUnreadable', error.message, { cause: error })),
     );
   });
+  // The library calls neither callback when sqlite3_open_v2 fails.
+  const message = `${DATABASE_NAME} did not open in ${OPEN_TIMEOUT_MILLISECONDS} ms`;
+  return awaitWithTimeout(
+    opening,
+    OPEN_TIMEOUT_MILLISECONDS,
+    new AppError('databaseUnreadable', message),
+  );
 }
 
 function executeStatement<Row>(
