@@ -10,6 +10,9 @@ export const MAX_TAGS_PER_MEME = 20;
 export const MAX_QUERY_LENGTH = 200;
 /** In code points. Keeps a record far below the size limit of a cloud request. */
 export const MAX_TEXT_LENGTH = 10_000;
+/** A greater number of search results is shown as "999+". */
+export const MAX_RESULT_COUNT = 999;
+export const SEARCH_PAGE_SIZE = 30;
 export const MAX_RECENT_SEARCH_COUNT = 10;
 export const MAX_CATALOG_BYTE_COUNT = 5 * 1024 * 1024;
 export const DELETED_RETENTION_DAYS = 30;

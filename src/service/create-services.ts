@@ -3,11 +3,14 @@ import type { Platform } from '@/src/types/platform';
 import { createCatalogService, type CatalogService } from './catalog.service';
 import { createCuratedService, type CuratedService } from './curated.service';
 import { createImportService, type ImportService } from './import.service';
+import { createIndexRebuildService, type IndexRebuildService } from './index-rebuild.service';
 import { createMaintenanceService, type MaintenanceService } from './maintenance.service';
 import { createMemeService, type MemeService } from './meme.service';
 import { openServiceContext } from './open-context';
+import { createRecentSearchService, type RecentSearchService } from './recent-search.service';
 import { createRecognitionService, type RecognitionService } from './recognition.service';
 import { createSaveService, type SaveService } from './save.service';
+import { createSearchService, type SearchService } from './search.service';
 import type { ServiceContext } from './service-context';
 import { createSettingsService, type SettingsService } from './settings.service';
 import { createShareService, type ShareService } from './share.service';
@@ -17,10 +20,13 @@ export interface Services extends ServiceContext {
   catalogService: CatalogService;
   curatedService: CuratedService;
   importService: ImportService;
+  indexRebuildService: IndexRebuildService;
   maintenanceService: MaintenanceService;
   memeService: MemeService;
+  recentSearchService: RecentSearchService;
   recognitionService: RecognitionService;
   saveService: SaveService;
+  searchService: SearchService;
   settingsService: SettingsService;
   shareService: ShareService;
   tagService: TagService;
@@ -38,6 +44,9 @@ export async function createServices(platform: Platform): Promise<Services> {
   const saveService = createSaveService(context);
   const importService = createImportService(context, saveService);
   const recognitionService = createRecognitionService(context);
+  const searchService = createSearchService(context.database);
+  const recentSearchService = await createRecentSearchService(platform);
+  const indexRebuildService = createIndexRebuildService(context, recognitionService);
   const shareService = createShareService(context);
   const maintenanceService = createMaintenanceService(context);
 
@@ -46,15 +55,19 @@ export async function createServices(platform: Platform): Promise<Services> {
     catalogService: createCatalogService(context),
     curatedService: createCuratedService(context, saveService, memeService),
     importService,
+    indexRebuildService,
     maintenanceService,
     memeService,
+    recentSearchService,
     recognitionService,
     saveService,
+    searchService,
     settingsService,
     shareService,
     tagService,
     startBackgroundJobs() {
       recognitionService.startQueue();
+      void indexRebuildService.resumeRebuild();
       maintenanceService.startMaintenance();
     },
     async stopServices() {

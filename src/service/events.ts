@@ -1,5 +1,6 @@
 import mitt, { type Emitter } from 'mitt';
 
+import type { RebuildStatus } from '@/src/types/search.type';
 import type { Settings } from '@/src/types/settings.type';
 
 /**
@@ -16,6 +17,7 @@ export interface LibraryChange {
 type EventPayloads = {
   /** Emitted after the commit. */
   libraryChanged: LibraryChange;
+  rebuildStatusChanged: RebuildStatus;
   settingsChanged: Settings;
   foregrounded: undefined;
   /** A service with a timer or a platform listener releases it on this event. */

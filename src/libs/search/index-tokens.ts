@@ -49,6 +49,8 @@ function buildTagTerm(word: string): string {
 export interface TierExpressions {
   tag: string;
   text: string;
+  /** The union of both. */
+  any: string;
 }
 
 /** `words` must be normalised and not empty. Every term is quoted, so none acts as an operator. */
@@ -62,5 +64,6 @@ export function buildTierExpressions(words: string[]): TierExpressions {
   return {
     tag: words.length === 1 ? anyWordInTag : `${anyWordInTag} AND ${everyWordAnywhere}`,
     text: `(${textTerms.join(' AND ')}) NOT ${anyWordInTag}`,
+    any: everyWordAnywhere,
   };
 }

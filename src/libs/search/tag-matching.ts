@@ -16,3 +16,8 @@ export function listTagMatchOffsets(normalizedName: string): number[] {
 export function listTagSuffixes(normalizedName: string): string[] {
   return listTagMatchOffsets(normalizedName).map(offset => normalizedName.slice(offset));
 }
+
+/** Delimits the segments of `normalizedText`, so that `includes` on two results compares whole words. */
+export function delimitSegments(normalizedText: string): string {
+  return ` ${normalizedText.match(TAG_SEGMENT_PATTERN)?.join(' ') ?? ''} `;
+}
