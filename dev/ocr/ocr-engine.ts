@@ -54,9 +54,10 @@ async function runTesseract(
   image: Size & { path: string },
 ): Promise<RecognizedLine[]> {
   const { data } = await worker.recognize(image.path, {}, { blocks: true });
+  // Tesseract reads round shapes as lone characters, and reads Latin text worse than PP-OCR.
   return (data.blocks ?? [])
     .flatMap(block => block.paragraphs.flatMap(paragraph => paragraph.lines))
-    .filter(line => CJK_PATTERN.test(line.text))
+    .filter(line => [...line.text].filter(character => CJK_PATTERN.test(character)).length > 1)
     .map(({ text, confidence, bbox }) => ({
       text: text.trim().replace(SPACE_INSIDE_CJK_PATTERN, ''),
       confidence: confidence / 100,
