@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { fitContainer, type SizeVector } from 'react-native-zoom-toolkit';
+import { type LayoutRectangle, View } from 'react-native';
+import { fitContainer } from 'react-native-zoom-toolkit';
 
 import { Icon, Text } from '@/src/components/ui';
 import { useMeme } from '@/src/hooks/use-memes';
@@ -10,7 +10,7 @@ import { useServices } from '@/src/providers/services.provider';
 
 interface MemeImageProps {
   memeId: string;
-  container: SizeVector<number>;
+  container: LayoutRectangle;
 }
 
 export function MemeImage({ memeId, container }: MemeImageProps): ReactElement {

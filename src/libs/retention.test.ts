@@ -1,0 +1,11 @@
+import { getRemainingDayCount, MILLISECONDS_PER_DAY } from './retention';
+
+it.each([
+  [-5, 30],
+  [0, 30],
+  [1, 29],
+  [29.9, 1],
+  [45, 0],
+])('after %d days, reports %d days left', (elapsedDayCount, expected) => {
+  expect(getRemainingDayCount(0, elapsedDayCount * MILLISECONDS_PER_DAY)).toBe(expected);
+});
