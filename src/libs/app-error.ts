@@ -20,6 +20,8 @@ export type ErrorCode =
   // Sharing
   | 'tooManyImages'
   | 'shareFailed'
+  | 'inboxEntryDamaged'
+  | 'inboxEntryTooNew'
   // Catalog
   | 'catalogUnreachable'
   | 'catalogInvalid'

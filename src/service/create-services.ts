@@ -4,6 +4,7 @@ import { createCatalogService, type CatalogService } from './catalog.service';
 import { createCuratedService, type CuratedService } from './curated.service';
 import { createImportService, type ImportService } from './import.service';
 import { createIndexRebuildService, type IndexRebuildService } from './index-rebuild.service';
+import { createInboxService, type InboxService } from './inbox.service';
 import { createMaintenanceService, type MaintenanceService } from './maintenance.service';
 import { createMemeService, type MemeService } from './meme.service';
 import { openServiceContext } from './open-context';
@@ -21,6 +22,7 @@ export interface Services extends ServiceContext {
   curatedService: CuratedService;
   importService: ImportService;
   indexRebuildService: IndexRebuildService;
+  inboxService: InboxService;
   maintenanceService: MaintenanceService;
   memeService: MemeService;
   recentSearchService: RecentSearchService;
@@ -43,6 +45,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const tagService = createTagService(context);
   const saveService = createSaveService(context);
   const importService = createImportService(context, saveService);
+  const inboxService = createInboxService(context, saveService, settingsService);
   const recognitionService = createRecognitionService(context);
   const searchService = createSearchService(context.database);
   const recentSearchService = await createRecentSearchService(platform);
@@ -56,6 +59,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     curatedService: createCuratedService(context, saveService, memeService),
     importService,
     indexRebuildService,
+    inboxService,
     maintenanceService,
     memeService,
     recentSearchService,
@@ -68,6 +72,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     startBackgroundJobs() {
       recognitionService.startQueue();
       void indexRebuildService.resumeRebuild();
+      inboxService.startInbox();
       maintenanceService.startMaintenance();
     },
     async stopServices() {

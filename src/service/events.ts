@@ -20,6 +20,7 @@ type EventPayloads = {
   rebuildStatusChanged: RebuildStatus;
   settingsChanged: Settings;
   foregrounded: undefined;
+  inboxImported: undefined;
   /** A service with a timer or a platform listener releases it on this event. */
   stopping: undefined;
 };

@@ -32,6 +32,8 @@ export const errors: Record<ErrorCode, string> = {
   catalogUnreachable: 'Check your connection',
   catalogInvalid: 'The collection has a problem on our side. Try again later.',
   catalogTooLarge: 'The collection is too large for this version of Quipbox.',
+  inboxEntryDamaged: 'The image didn’t arrive intact. Share it again.',
+  inboxEntryTooNew: 'Update Quipbox to finish saving.',
   downloadFailed: 'The download failed. Check your connection and try again.',
   archiveDamaged: 'The ZIP file is damaged and can’t be opened.',
   cloudSignedOut: 'Sync off: not signed in to cloud storage on this device',

@@ -32,6 +32,8 @@ export const errors: Translation<'errors'> = {
   catalogUnreachable: '通信環境を確認してください',
   catalogInvalid: 'コレクションのデータに問題があります。しばらくしてからお試しください。',
   catalogTooLarge: 'コレクションが大きすぎるため、このバージョンのQuipboxでは読み込めません。',
+  inboxEntryDamaged: '画像を正しく受け取れませんでした。もう一度共有してください。',
+  inboxEntryTooNew: '保存を完了するには、Quipboxをアップデートしてください。',
   downloadFailed: 'ダウンロードできませんでした。通信環境を確認してもう一度お試しください。',
   archiveDamaged: 'ZIPファイルが破損しているため開けません。',
   cloudSignedOut: '同期オフ：このデバイスでクラウドストレージにサインインしていません',

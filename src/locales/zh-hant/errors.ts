@@ -30,6 +30,8 @@ export const errors: Translation<'errors'> = {
   catalogUnreachable: '請檢查網路連線',
   catalogInvalid: '精選梗圖的資料有誤，請稍後再試。',
   catalogTooLarge: '精選梗圖的資料太大，這個版本的 Quipbox 無法載入。',
+  inboxEntryDamaged: '圖片沒有完整送達，請再分享一次。',
+  inboxEntryTooNew: '請更新 Quipbox 以完成儲存。',
   downloadFailed: '下載失敗，請檢查網路連線後再試一次。',
   archiveDamaged: 'ZIP 檔案已損毀，無法開啟。',
   cloudSignedOut: '同步已關閉：這部裝置尚未登入雲端儲存空間',
