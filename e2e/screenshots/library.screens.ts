@@ -25,7 +25,7 @@ async function openDeleteDialog(page: Page, preview: Preview, t: TFunction): Pro
 }
 
 defineScreenState('library-loading', async ({ page, preview, t }) => {
-  await preview.holdCalls('database.executeSql', { pattern: /liveCount/ });
+  await preview.holdCalls('database.executeSql', { pattern: /SELECT \* FROM libraryTotals/ });
   await preview.openApp();
   await expect(page.getByRole('heading', { name: t('common.tabs.library') })).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '@/src/hooks/use-settings';
@@ -12,7 +12,7 @@ export function LanguageProvider({ children }: PropsWithChildren): ReactNode {
   const { system } = useServices().platform;
   const language = resolveLanguage(useSettings().uiLanguage, system.getLanguageTags());
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (i18n.language !== language) {
       i18n.changeLanguage(language).catch(system.logError);
     }

@@ -3,6 +3,7 @@ import '@shopify/flash-list/jestSetup';
 import { TextDecoder } from 'node:util';
 
 import { configure } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { setUpTests } from 'react-native-reanimated';
 
 // The preset installs Expo's UTF-8-only decoder, and the stand-in HEIC codec needs UTF-16.
@@ -15,6 +16,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// The preset's image view has no native methods.
+beforeEach(() => {
+  Image.prototype.startAnimating = jest.fn(async () => {});
+  Image.prototype.stopAnimating = jest.fn(async () => {});
+});
 
 // Metro compiles the style sheet; Jest has no use for it.
 jest.mock('@/global.css', () => ({}));

@@ -15,7 +15,7 @@ export function LaunchScreen(): ReactElement {
       className="flex-1 items-center justify-center bg-header"
     >
       <Image
-        alt=""
+        accessibilityLabel=""
         source={require('@/src/assets/images/app-mark.png')}
         style={{ width: 120, height: 120 }}
       />

@@ -57,7 +57,7 @@ export function TileImage({ itemKey, uri, info }: TileImageProps): ReactElement 
     <>
       <Image
         ref={imageRef}
-        alt=""
+        accessibilityLabel=""
         source={{ uri }}
         recyclingKey={itemKey}
         contentFit={getContentFit(knownInfo)}

@@ -24,7 +24,11 @@ function createSideStyle(direction: -1 | 1): ViewStyle {
 function Card({ source, style }: { source: CardSource; style?: ViewStyle }): ReactElement {
   return (
     <View className="absolute rounded-card bg-white p-1 shadow-raised" style={style}>
-      <Image alt="" source={source} style={{ width: 116, height: 116, borderRadius: 12 }} />
+      <Image
+        accessibilityLabel=""
+        source={source}
+        style={{ width: 116, height: 116, borderRadius: 12 }}
+      />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { OverlayContainer } from '@gluestack-ui/core/overlay/aria';
-import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,6 +23,10 @@ export function ModalLayer({
 }: PropsWithChildren<ModalLayerProps>): ReactElement {
   const insets = useSafeAreaInsets();
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(ariaLabel);
+  }, [ariaLabel]);
 
   return (
     <OverlayContainer role={role} aria-modal aria-label={ariaLabel} onAccessibilityEscape={onClose}>

@@ -21,7 +21,7 @@ const ICONS: Record<NonNullable<Toast['kind']>, { name: IconName; color: ColorTo
 
 function getTimeoutMilliseconds({ action, kind }: Toast, isScreenReaderEnabled: boolean): number {
   if (action && isScreenReaderEnabled) {
-    return 20_000;
+    return 15_000;
   }
   return action || kind === 'error' ? 6000 : 3000;
 }
@@ -31,7 +31,9 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
   const hideToast = useToastStore(state => state.hideToast);
   const { screenReaderEnabled = false } = useAccessibilityInfo();
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 
   useEffect(() => {
     const timer = setTimeout(hideToast, getTimeoutMilliseconds(toast, screenReaderEnabled));
@@ -44,7 +46,14 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
       className="min-h-[52px] flex-row items-center gap-2.5 rounded-control bg-toast px-4 shadow-raised"
     >
       <Icon size={20} {...ICONS[kind]} />
-      <Text variant="secondary" color="on-toast" className="flex-1 py-3 font-medium">
+      <Text
+        variant="secondary"
+        color="on-toast"
+        className="flex-1 py-3 font-medium"
+        role="none"
+        suppressHighlighting
+        onPress={hideToast}
+      >
         {message}
       </Text>
       {action && (
