@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { CuratedItem } from '@/src/types/catalog.type';
 import type { MemeFilter } from '@/src/types/meme.type';
 
 export interface MemeDetailParams {
@@ -19,7 +20,8 @@ export interface MemeDetailParams {
 export type TabParamList = {
   /** `tagName` selects that tag's filter. Use `useOpenTag`. */
   Library: { tagName?: string } | undefined;
-  Browse: undefined;
+  /** `tagName` is the selected filter. */
+  Browse: { tagName?: string } | undefined;
   Search: undefined;
   Settings: undefined;
 };
@@ -27,6 +29,8 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   MemeDetail: MemeDetailParams;
+  /** The item itself, because a refresh can drop it from the catalog while the page is open. */
+  CuratedMeme: { item: CuratedItem };
   Tags: undefined;
   RecentlyDeleted: undefined;
   Language: undefined;

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AboutPage } from '@/src/pages/about.page';
+import { CuratedMemePage } from '@/src/pages/curated-meme.page';
 import { LanguagePage } from '@/src/pages/language.page';
 import { MemeDetailPage } from '@/src/pages/meme-detail.page';
 import { RecentlyDeletedPage } from '@/src/pages/recently-deleted.page';
@@ -23,6 +24,7 @@ export function RootNavigator(): ReactElement {
         // A swipe across the image pages through the list, so only the screen's edge goes back.
         options={{ fullScreenGestureEnabled: false }}
       />
+      <Stack.Screen name="CuratedMeme" component={CuratedMemePage} />
       <Stack.Screen name="Tags" component={TagsPage} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedPage} />
       <Stack.Screen name="Language" component={LanguagePage} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { BrowsePage } from '@/src/pages/browse.page';
 import { LibraryPage } from '@/src/pages/library.page';
 import { SettingsPage } from '@/src/pages/settings.page';
 
@@ -13,6 +14,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Library" component={LibraryPage} />
+      <Tab.Screen name="Browse" component={BrowsePage} />
       <Tab.Screen name="Settings" component={SettingsPage} />
     </Tab.Navigator>
   );

@@ -56,7 +56,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   return {
     ...context,
     catalogService: createCatalogService(context),
-    curatedService: createCuratedService(context, saveService, memeService),
+    curatedService: createCuratedService(context, saveService),
     importService,
     indexRebuildService,
     inboxService,

@@ -16,6 +16,8 @@ import type { ServiceContext } from './service-context';
 
 const DOWNLOAD_LIMITS = { timeoutMilliseconds: 30_000, maxByteCount: MAX_IMAGE_BYTE_COUNT };
 
+type SoftDeleteMemes = MemeService['softDeleteMemes'];
+
 /** For each item, the library ends in the state of the latest call, whichever finishes last. */
 export interface CuratedService {
   /** Maps the id of each saved item to the id of its live meme. */
@@ -25,14 +27,16 @@ export interface CuratedService {
    * come first on the meme.
    */
   saveItem(item: CuratedItem, language: Language): Promise<string | null>;
-  /** Cancels a pending save, and returns the ids of the memes that it soft-deleted. */
-  removeItem(curatedId: string): Promise<string[]>;
+  /**
+   * Cancels a pending save, and passes the item's live memes, if any, to `softDeleteMemes`. Later
+   * calls wait for it.
+   */
+  removeItem(curatedId: string, softDeleteMemes: SoftDeleteMemes): Promise<void>;
 }
 
 export function createCuratedService(
   { platform: { fileStore }, database, files }: ServiceContext,
   saveService: SaveService,
-  memeService: MemeService,
 ): CuratedService {
   // Orders the library reads and writes by call. Downloads run outside it.
   const mutex = new Mutex();
@@ -76,13 +80,14 @@ export function createCuratedService(
     });
   }
 
-  function removeItem(curatedId: string): Promise<string[]> {
+  function removeItem(curatedId: string, softDeleteMemes: SoftDeleteMemes): Promise<void> {
     latestSaveTokens.delete(curatedId);
     return mutex.runExclusive(async () => {
       const memes = await selectCuratedMemes(database, curatedId);
       const memeIds = memes.filter(meme => meme.deletedAt === null).map(meme => meme.id);
-      await memeService.softDeleteMemes(memeIds);
-      return memeIds;
+      if (memeIds.length > 0) {
+        await softDeleteMemes(memeIds);
+      }
     });
   }
 

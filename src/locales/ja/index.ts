@@ -1,3 +1,4 @@
+export { browse } from './browse';
 export { common } from './common';
 export { deleted } from './deleted';
 export { detail } from './detail';

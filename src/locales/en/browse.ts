@@ -1,0 +1,15 @@
+export const browse = {
+  loadFailed: 'Can’t load the collection',
+  refreshFailed: 'Can’t check for new memes',
+  refresh: 'Check for new memes',
+  refreshed: 'The collection is up to date',
+  emptyTitle: 'Nothing here yet',
+  emptyMessage: 'New memes are on the way. Check back soon.',
+  save: 'Save',
+  saving: 'Saving…',
+  saved: 'Saved to your library',
+  view: 'View',
+  saveFailed: 'Not saved. {{reason}}',
+  related: 'More like this',
+  imageFailed: 'Can’t load this image. Tap to try again.',
+};
