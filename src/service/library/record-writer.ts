@@ -4,12 +4,12 @@ import { processInBatches } from '@/src/libs/batches';
 import { getFileNameHash, getLibraryFileName } from '@/src/libs/image-format';
 import type { SqlExecutor } from '@/src/models/database';
 import { selectStoredMemes, selectUnusedValues } from '@/src/models/meme-record.model';
-import { selectTombstones } from '@/src/models/tombstone.model';
 import type { ServiceContext } from '@/src/service/service-context';
-import type { LocalFields, MemeRecord, StoredRecord } from '@/src/types/record.type';
+import type { LocalFields, MemeRecord } from '@/src/types/record.type';
 
 import { persistRecords, type RecordTransition } from './persist-records';
 import { planTransitions, type RecordUpdate, type StoredRecords } from './plan-transitions';
+import { indexByHash, readStoredRecords } from './stored-records';
 
 /** Returns `record` itself to leave the meme unchanged. */
 type RecordEdit = (record: MemeRecord, now: number, row: LocalFields) => MemeRecord;
@@ -34,10 +34,6 @@ export interface RecordWriter {
   ): Promise<RecordTransition[]>;
   /** Deletes those of the library files that no row refers to. */
   deleteUnreferencedFiles(filePaths: string[]): Promise<void>;
-}
-
-function indexByHash(storedRecords: StoredRecord[]): StoredRecords {
-  return new Map(storedRecords.map(stored => [stored.record.contentHash, stored]));
 }
 
 export function createRecordWriter({
@@ -122,10 +118,7 @@ export function createRecordWriter({
       processInBatches(memeIds, batch => mutex.runExclusive(() => editBatch(batch, edit))),
     updateRecords: (contentHashes, buildUpdates, finalStep) =>
       mutex.runExclusive(async () => {
-        const storedRecords = indexByHash([
-          ...(await selectStoredMemes(database, 'contentHash', contentHashes)),
-          ...(await selectTombstones(database, contentHashes)),
-        ]);
+        const storedRecords = await readStoredRecords(database, contentHashes);
         return applyUpdates(storedRecords, await buildUpdates(storedRecords), finalStep);
       }),
     deleteUnreferencedFiles: filePaths =>
