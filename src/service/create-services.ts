@@ -15,6 +15,7 @@ import { createSearchService, type SearchService } from './search.service';
 import type { ServiceContext } from './service-context';
 import { createSettingsService, type SettingsService } from './settings.service';
 import { createShareService, type ShareService } from './share.service';
+import { createSyncService, type SyncService } from './sync/sync.service';
 import { createTagService, type TagService } from './tag.service';
 
 export interface Services extends ServiceContext {
@@ -31,6 +32,7 @@ export interface Services extends ServiceContext {
   searchService: SearchService;
   settingsService: SettingsService;
   shareService: ShareService;
+  syncService: SyncService;
   tagService: TagService;
   /** Call once. Until then, the services work only on request. */
   startBackgroundJobs(): void;
@@ -52,6 +54,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const indexRebuildService = createIndexRebuildService(context, recognitionService);
   const shareService = createShareService(context);
   const maintenanceService = createMaintenanceService(context);
+  const syncService = await createSyncService(context, settingsService);
 
   return {
     ...context,
@@ -68,12 +71,14 @@ export async function createServices(platform: Platform): Promise<Services> {
     searchService,
     settingsService,
     shareService,
+    syncService,
     tagService,
     startBackgroundJobs() {
       recognitionService.startQueue();
       void indexRebuildService.resumeRebuild();
       inboxService.startInbox();
       maintenanceService.startMaintenance();
+      syncService.startSync();
     },
     async stopServices() {
       context.events.emit('stopping');

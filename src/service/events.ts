@@ -2,6 +2,7 @@ import mitt, { type Emitter } from 'mitt';
 
 import type { RebuildStatus } from '@/src/types/search.type';
 import type { Settings } from '@/src/types/settings.type';
+import type { SyncStatus } from '@/src/types/sync.type';
 
 /**
  * - `state`: a meme was saved, soft-deleted, restored, purged, moved or linked to the catalog.
@@ -19,6 +20,7 @@ type EventPayloads = {
   libraryChanged: LibraryChange;
   rebuildStatusChanged: RebuildStatus;
   settingsChanged: Settings;
+  syncStatusChanged: SyncStatus;
   foregrounded: undefined;
   inboxImported: undefined;
   /** A service with a timer or a platform listener releases it on this event. */
