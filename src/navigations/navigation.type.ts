@@ -33,6 +33,7 @@ export type RootStackParamList = {
   CuratedMeme: { item: CuratedItem };
   Tags: undefined;
   RecentlyDeleted: undefined;
+  CloudSync: undefined;
   Language: undefined;
   About: undefined;
 };

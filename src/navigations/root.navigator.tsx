@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AboutPage } from '@/src/pages/about.page';
+import { CloudSyncPage } from '@/src/pages/cloud-sync.page';
 import { CuratedMemePage } from '@/src/pages/curated-meme.page';
 import { LanguagePage } from '@/src/pages/language.page';
 import { MemeDetailPage } from '@/src/pages/meme-detail.page';
@@ -27,6 +28,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="CuratedMeme" component={CuratedMemePage} />
       <Stack.Screen name="Tags" component={TagsPage} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedPage} />
+      <Stack.Screen name="CloudSync" component={CloudSyncPage} />
       <Stack.Screen name="Language" component={LanguagePage} />
       <Stack.Screen name="About" component={AboutPage} />
     </Stack.Navigator>

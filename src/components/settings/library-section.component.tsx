@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecentlyDeletedRow } from '@/src/components/recently-deleted/recently-deleted-row.component';
+import { CloudSyncRow } from '@/src/components/sync/cloud-sync-row.component';
 import { TagsRow } from '@/src/components/tags/tags-row.component';
 import { SettingsSection } from '@/src/components/ui';
 
@@ -12,6 +13,7 @@ export function LibrarySection(): ReactElement {
 
   return (
     <SettingsSection title={t('settings.sections.library')}>
+      <CloudSyncRow />
       <TagsRow />
       <RecentlyDeletedRow />
       <StorageRow />

@@ -7,4 +7,5 @@ export { importMessages as import } from './import';
 export { inbox } from './inbox';
 export { library } from './library';
 export { settings } from './settings';
+export { sync } from './sync';
 export { tags } from './tags';
