@@ -19,11 +19,16 @@ export interface MemeRow extends Omit<Meme, 'isAnimated' | 'ocrLang' | 'tags'> {
 
 export function parseMemeRow(row: MemeRow): Meme {
   const tags: [addedAt: number, name: string][] = JSON.parse(row.tags);
+  // Two devices can add tags in the same millisecond, and both must show the same order.
+  tags.sort(
+    ([leftTime, leftName], [rightTime, rightName]) =>
+      leftTime - rightTime || (leftName < rightName ? -1 : 1),
+  );
   return {
     ...row,
     isAnimated: row.isAnimated === 1,
     ocrLang: JSON.parse(row.ocrLang),
-    tags: tags.sort(([left], [right]) => left - right).map(([, name]) => name),
+    tags: tags.map(([, name]) => name),
   };
 }
 

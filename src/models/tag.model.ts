@@ -26,10 +26,11 @@ export function upsertTags(
   entries: TagEntry[],
   createUuid: () => string,
 ): Promise<void> {
+  // Each spelling is written, so that `updateCondition` alone breaks a tie between two of them.
   const latestEntries = new Map<string, TagEntry>();
   for (const entry of entries) {
-    if (entry.addedAt > (latestEntries.get(entry.nameKey)?.addedAt ?? -1)) {
-      latestEntries.set(entry.nameKey, entry);
+    if (entry.addedAt > (latestEntries.get(entry.name)?.addedAt ?? -1)) {
+      latestEntries.set(entry.name, entry);
     }
   }
   return upsertRows(

@@ -193,3 +193,29 @@ it('keeps the tags of an image that is saved during its own download', async () 
 
   expect((await readRecord(a, contentHash)).tags).toMatchObject([{ name: 'cat' }, { name: 'dog' }]);
 });
+
+it('orders tags that three devices added in the same millisecond by name', async () => {
+  const devices = await createDevices(3);
+  const bytes = await generateImage();
+  for (const [index, name] of ['dog', 'ant', 'cat'].entries()) {
+    await saveMeme(devices[index], { bytes, tags: [name] });
+  }
+
+  await syncDevices(...devices, ...devices);
+
+  for (const device of devices) {
+    expect(await listMemes(device)).toMatchObject([{ tags: ['ant', 'cat', 'dog'] }]);
+  }
+});
+
+it('agrees on one of two spellings that were added in the same millisecond', async () => {
+  const [a, b, c] = await createDevices(3);
+  await saveMeme(a, { tags: ['Cat'] });
+  await saveMeme(b, { tags: ['cat'] });
+
+  await syncDevices(a, b, a, c);
+
+  for (const device of [a, b, c]) {
+    expect(await device.tagService.listTags()).toMatchObject([{ name: 'cat', memeCount: 2 }]);
+  }
+});
