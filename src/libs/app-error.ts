@@ -29,6 +29,11 @@ export type ErrorCode =
   | 'downloadFailed'
   // Archives
   | 'archiveDamaged'
+  | 'archiveEmpty'
+  | 'archiveTooLarge'
+  | 'backupInvalid'
+  | 'backupTooNew'
+  | 'backupImageMissing'
   // Cloud sync
   | 'cloudSignedOut'
   | 'cloudUnreachable'

@@ -36,6 +36,12 @@ export const errors: Record<ErrorCode, string> = {
   inboxEntryTooNew: 'Update Quipbox to finish saving.',
   downloadFailed: 'The download failed. Check your connection and try again.',
   archiveDamaged: 'The ZIP file is damaged and can’t be opened.',
+  archiveEmpty: 'The ZIP file has no images in it.',
+  archiveTooLarge:
+    'There isn’t enough free storage to unpack this ZIP file. Free up some space and try again.',
+  backupInvalid: 'The backup’s list of tags and text is damaged, so nothing was imported.',
+  backupTooNew: 'This backup was made by a newer version of Quipbox. Update the app to import it.',
+  backupImageMissing: 'The backup lists this image but doesn’t contain it.',
   cloudSignedOut: 'Sync off: not signed in to cloud storage on this device',
   cloudUnreachable: 'Cloud storage can’t be reached. Sync will try again later.',
   cloudBusy: 'Cloud storage is busy. Sync will try again shortly.',

@@ -36,6 +36,13 @@ export const errors: Translation<'errors'> = {
   inboxEntryTooNew: '保存を完了するには、Quipboxをアップデートしてください。',
   downloadFailed: 'ダウンロードできませんでした。通信環境を確認してもう一度お試しください。',
   archiveDamaged: 'ZIPファイルが破損しているため開けません。',
+  archiveEmpty: 'ZIPファイルに画像が入っていません。',
+  archiveTooLarge:
+    '空き容量が足りないため、ZIPファイルを展開できません。容量を空けてからもう一度お試しください。',
+  backupInvalid: 'バックアップのタグと文字の一覧が壊れているため、読み込みを中止しました。',
+  backupTooNew:
+    'このバックアップは新しいバージョンのQuipboxで作成されています。アプリをアップデートしてください。',
+  backupImageMissing: 'この画像はバックアップの一覧にありますが、ファイルが含まれていません。',
   cloudSignedOut: '同期オフ：このデバイスでクラウドストレージにサインインしていません',
   cloudUnreachable: 'クラウドストレージに接続できません。あとで自動的に再試行します。',
   cloudBusy: 'クラウドストレージが混み合っています。しばらくしてから再試行します。',
