@@ -9,13 +9,14 @@ type ImportTask = (options: ImportOptions) => Promise<ImportSummary | null>;
 
 interface ImportActions {
   isBusy: boolean;
-  /** Runs one task at a time. The Library shows its progress and then its summary. */
-  startImport: (task: ImportTask) => void;
   importPhotos: () => void;
+  /** `onPicked` is called when the user has chosen files, before they are imported. */
+  importDocuments: (onPicked?: () => void) => void;
 }
 
+/** Runs one import at a time. The Library shows its progress and then its summary. */
 export function useImport(): ImportActions {
-  const { importService, platform } = useServices();
+  const { fileImportService, importService, platform } = useServices();
   const { showErrorToast } = useToast();
   const isBusy = useImportStore(state => state.abortController !== null);
 
@@ -47,5 +48,16 @@ export function useImport(): ImportActions {
     });
   }
 
-  return { isBusy, startImport, importPhotos };
+  function importDocuments(onPicked?: () => void): void {
+    startImport(async options => {
+      const documents = await platform.documentPicker.pickDocuments();
+      if (documents.length === 0) {
+        return null;
+      }
+      onPicked?.();
+      return fileImportService.importDocuments(documents, options);
+    });
+  }
+
+  return { isBusy, importPhotos, importDocuments };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupSection } from '@/src/components/backup/backup-section.component';
 import { AboutSection } from '@/src/components/settings/about-section.component';
 import { LanguageSection } from '@/src/components/settings/language-section.component';
 import { LibrarySection } from '@/src/components/settings/library-section.component';
@@ -13,6 +14,7 @@ export function SettingsPage(): ReactElement {
     <SettingsScreen title={t('common.tabs.settings')} isTab>
       <LibrarySection />
       <LanguageSection />
+      <BackupSection />
       <AboutSection />
     </SettingsScreen>
   );

@@ -1,5 +1,7 @@
 import type { Platform } from '@/src/types/platform';
 
+import { createExportService, type ExportService } from './backup/export.service';
+import { createFileImportService, type FileImportService } from './backup/file-import.service';
 import { createCatalogService, type CatalogService } from './catalog.service';
 import { createCuratedService, type CuratedService } from './curated.service';
 import { createImportService, type ImportService } from './import.service';
@@ -21,6 +23,8 @@ import { createTagService, type TagService } from './tag.service';
 export interface Services extends ServiceContext {
   catalogService: CatalogService;
   curatedService: CuratedService;
+  exportService: ExportService;
+  fileImportService: FileImportService;
   importService: ImportService;
   indexRebuildService: IndexRebuildService;
   inboxService: InboxService;
@@ -48,6 +52,8 @@ export async function createServices(platform: Platform): Promise<Services> {
   const saveService = createSaveService(context);
   const importService = createImportService(context, saveService);
   const inboxService = createInboxService(context, saveService, settingsService);
+  const fileImportService = createFileImportService(context, importService);
+  const exportService = createExportService(context);
   const recognitionService = createRecognitionService(context);
   const searchService = createSearchService(context.database);
   const recentSearchService = await createRecentSearchService(platform);
@@ -60,6 +66,9 @@ export async function createServices(platform: Platform): Promise<Services> {
     ...context,
     catalogService: createCatalogService(context),
     curatedService: createCuratedService(context, saveService),
+    curatedService: createCuratedService(context, saveService, memeService),
+    exportService,
+    fileImportService,
     importService,
     indexRebuildService,
     inboxService,

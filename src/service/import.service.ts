@@ -1,4 +1,4 @@
-import { AppError, getErrorCode } from '@/src/libs/app-error';
+import { AppError, getErrorCode, type ErrorCode } from '@/src/libs/app-error';
 import { yieldToEventLoop } from '@/src/libs/batches';
 import { MAX_IMAGES_PER_TRANSFER } from '@/src/libs/limits';
 import type { ImportOptions, ImportSummary } from '@/src/types/import.type';
@@ -7,7 +7,9 @@ import type { PickedFile } from '@/src/types/platform';
 import type { SaveRequest, SaveService } from './save.service';
 import type { ServiceContext } from './service-context';
 
-export type ImportItem = PickedFile & Partial<SaveRequest>;
+/** A file to save, or an item that has already failed and is only reported. */
+export type ImportItem =
+  (PickedFile & Partial<SaveRequest>) | { name: string | null; errorCode: ErrorCode };
 
 export interface ImportService {
   /** Opens the photo picker. Returns an empty array when the user cancels. */
@@ -20,9 +22,11 @@ export function createImportService(
   { platform, files }: ServiceContext,
   saveService: SaveService,
 ): ImportService {
-  async function discardFiles(pickedFiles: PickedFile[]): Promise<void> {
-    for (const { path } of pickedFiles) {
-      await files.discardPath(path);
+  async function discardFiles(items: ImportItem[]): Promise<void> {
+    for (const item of items) {
+      if ('path' in item) {
+        await files.discardPath(item.path);
+      }
     }
   }
 
@@ -56,6 +60,10 @@ export function createImportService(
       }
       const position = index + 1;
       onProgress?.({ position, totalCount: items.length });
+      if ('errorCode' in item) {
+        summary.failures.push({ position, name: item.name, code: item.errorCode });
+        continue;
+      }
       try {
         const { status, memeId } = await saveService.saveImage({ source: 'import', ...item });
         if (status === 'imported') {

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@/src/libs/app-error';
 
 export interface ImportProgress {
-  /** The item being saved, counted from 1. */
+  /** The item being saved, counted from 1. It is 0 while archives are unpacked. */
   position: number;
   totalCount: number;
 }

@@ -8,6 +8,8 @@ interface HeaderActionProps {
   label: string;
   icon?: IconName;
   onPress: () => void;
+  /** VoiceOver offers it as a custom action named `label`. */
+  longPress?: { label: string; onLongPress: () => void };
   isDisabled?: boolean;
 }
 
@@ -15,15 +17,19 @@ export function HeaderAction({
   label,
   icon,
   onPress,
+  longPress,
   isDisabled,
 }: HeaderActionProps): ReactElement {
   return (
     <Pressable
       aria-label={label}
-      accessibilityShowsLargeContentViewer
+      accessibilityShowsLargeContentViewer={!longPress}
       accessibilityLargeContentTitle={label}
       disabled={isDisabled}
       onPress={() => onPress()}
+      onLongPress={longPress?.onLongPress}
+      accessibilityActions={longPress && [{ name: 'longpress', label: longPress.label }]}
+      onAccessibilityAction={longPress?.onLongPress}
       className={`items-center justify-center ${icon ? 'px-2' : 'px-3'} ${isDisabled ? 'opacity-40' : ''}`}
     >
       {icon ? (

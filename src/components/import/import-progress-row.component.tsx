@@ -14,7 +14,8 @@ export function ImportProgressRow(): ReactElement | null {
   }
 
   const { position, totalCount } = progress;
-  const label = t('import.progress', { position, totalCount });
+  const label =
+    position === 0 ? t('import.preparing') : t('import.progress', { position, totalCount });
   return (
     <View className="px-4 pb-1">
       <View className="flex-row items-center justify-between gap-3">

@@ -8,7 +8,7 @@ import { useImport } from '@/src/hooks/use-import';
 export function EmptyLibrary(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { importPhotos, isBusy } = useImport();
+  const { importPhotos, importDocuments, isBusy } = useImport();
 
   return (
     <ListState
@@ -35,7 +35,13 @@ export function EmptyLibrary(): ReactElement {
         variant="tinted"
         onPress={() => navigation.navigate('Tabs', { screen: 'Browse' })}
       />
-      <Text variant="caption" color="muted" className="mt-2.5 text-center">
+      <Button
+        label={t('import.fromFiles')}
+        variant="plain"
+        isDisabled={isBusy}
+        onPress={importDocuments}
+      />
+      <Text variant="caption" color="muted" className="text-center">
         {t('library.empty.hint')}
       </Text>
     </ListState>

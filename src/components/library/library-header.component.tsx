@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderAction } from '@/src/components/headers/header-action.component';
 import { Header } from '@/src/components/headers/header.component';
+import { ImportSourceSheet } from '@/src/components/import/import-source-sheet.component';
 import { useImport } from '@/src/hooks/use-import';
 
 interface LibraryHeaderProps {
@@ -13,6 +14,7 @@ interface LibraryHeaderProps {
 export function LibraryHeader({ canSelect, onSelect }: LibraryHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { importPhotos, isBusy } = useImport();
+  const [isChoosingSource, setIsChoosingSource] = useState(false);
 
   return (
     <Header
@@ -24,8 +26,11 @@ export function LibraryHeader({ canSelect, onSelect }: LibraryHeaderProps): Reac
           icon="plus"
           isDisabled={isBusy}
           onPress={importPhotos}
+          longPress={{ label: t('import.fromFiles'), onLongPress: () => setIsChoosingSource(true) }}
         />
       }
-    />
+    >
+      <ImportSourceSheet isOpen={isChoosingSource} onClose={() => setIsChoosingSource(false)} />
+    </Header>
   );
 }

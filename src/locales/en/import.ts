@@ -1,6 +1,8 @@
 export const importMessages = {
   add: 'Add memes',
   fromPhotos: 'Import from Photos',
+  fromFiles: 'Import from Files',
+  preparing: 'Getting ready…',
   progress: 'Importing {{position}}/{{totalCount}}…',
   outcomes: { finished: 'Import finished', stopped: 'Import stopped', failed: 'Nothing imported' },
   imported: 'Imported',

@@ -3,6 +3,8 @@ import type { Translation } from '../translation.type';
 export const importMessages: Translation<'import'> = {
   add: 'ミームを追加',
   fromPhotos: '写真から読み込む',
+  fromFiles: 'ファイルから読み込む',
+  preparing: '準備中…',
   progress: '読み込み中 {{position}}/{{totalCount}}…',
   outcomes: {
     finished: '読み込み完了',

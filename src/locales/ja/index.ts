@@ -1,4 +1,5 @@
 export { browse } from './browse';
+export { backup } from './backup';
 export { common } from './common';
 export { deleted } from './deleted';
 export { detail } from './detail';

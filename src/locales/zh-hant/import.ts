@@ -3,6 +3,8 @@ import type { Translation } from '../translation.type';
 export const importMessages: Translation<'import'> = {
   add: '加入梗圖',
   fromPhotos: '從「照片」匯入',
+  fromFiles: '從「檔案」匯入',
+  preparing: '準備中…',
   progress: '匯入中 {{position}}/{{totalCount}}…',
   outcomes: { finished: '匯入完成', stopped: '已停止匯入', failed: '沒有匯入任何圖片' },
   imported: '已匯入',
