@@ -66,7 +66,6 @@ export async function createServices(platform: Platform): Promise<Services> {
     ...context,
     catalogService: createCatalogService(context),
     curatedService: createCuratedService(context, saveService),
-    curatedService: createCuratedService(context, saveService, memeService),
     exportService,
     fileImportService,
     importService,
