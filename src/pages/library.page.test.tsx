@@ -88,6 +88,19 @@ describe('filters', () => {
     expect(screen.getByRole('radio', { name: 'All, 2' })).toBeChecked();
   });
 
+  it('shows a tag that is opened from Detail as a selected chip, though it is no top tag', async () => {
+    const tags = [...'abcdefghijkl'];
+    const { user } = await renderLibrary({ tags }, { tags }, { tags: ['rare'], text: 'x' });
+    await screen.findByRole('radio', { name: 'a, 2' });
+    expect(screen.queryByRole('radio', { name: 'rare, 1' })).toBeNull();
+    await user.press(getButton('rare, x'));
+
+    await user.press(await screen.findByRole('button', { name: 'rare' }));
+
+    expect(await screen.findByRole('radio', { name: 'rare, 1' })).toBeChecked();
+    await expectTiles(['rare, x']);
+  });
+
   it('offers all memes from a filter that has none', async () => {
     const { user } = await renderLibrary({ text: 'a' });
     await user.press(screen.getByRole('radio', { name: 'Most sent' }));
