@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RebuildIndexRow } from '@/src/components/search/rebuild-index-row.component';
 import { SettingsRow, SettingsSection } from '@/src/components/ui';
 import { useSettings } from '@/src/hooks/use-settings';
 import { LANGUAGE_NAMES } from '@/src/locales/language-names';
@@ -24,6 +25,7 @@ export function LanguageSection(): ReactElement {
         title={t('settings.recognitionLanguages.title')}
         subtitle={t('settings.recognitionLanguages.value')}
       />
+      <RebuildIndexRow />
     </SettingsSection>
   );
 }
