@@ -38,7 +38,7 @@ export function getDevicePath({ cloud, device }: DeviceAddress): string {
 }
 
 export function serializeError(error: unknown): SerializedError {
-  if (!(error instanceof AppError)) return { message: String(error) };
+  if (!(error instanceof AppError)) return { message: (error as Error).message };
   return { code: error.code, message: error.message, retryAfterSeconds: error.retryAfterSeconds };
 }
 

@@ -52,12 +52,19 @@ export function useDevice(getAppWindow: () => Window | null): {
     await refreshSnapshot();
   }
 
+  function restartApp(): void {
+    const appWindow = getAppWindow();
+    // A page that is unloading cannot answer `synchronizeState`.
+    delete appWindow?.previewPage;
+    appWindow?.location.reload();
+  }
+
   const device: PanelDevice | null = snapshot && {
     ...snapshot,
     runAction,
     updateState: changes => runAction(() => controls.updateState(changes)),
     triggerForeground: () => getAppWindow()?.previewPage?.triggerForeground(),
-    restartApp: () => getAppWindow()?.location.reload(),
+    restartApp,
   };
   return { device, errorMessage };
 }

@@ -17,8 +17,15 @@ const outputDirectory = join(__dirname, '../../dist/screenshots', isLargeText ? 
 const LARGE_TEXT_STYLE = `
   #root :is([dir='auto'], input, textarea):not([style*='MaterialDesignIcons']) { zoom: 2; }`;
 
+function waitForFrames(page: Page): Promise<unknown> {
+  return page.evaluate(
+    () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+}
+
 /** Waits for the visible images and for every finite animation. */
 async function waitForPaint(page: Page): Promise<void> {
+  await waitForFrames(page);
   await page.waitForFunction(
     () =>
       [...document.images].every(
@@ -31,9 +38,7 @@ async function waitForPaint(page: Page): Promise<void> {
             playState !== 'running' || effect?.getTiming().iterations === Infinity,
         ),
   );
-  await page.evaluate(
-    () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-  );
+  await waitForFrames(page);
 }
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
@@ -50,6 +55,8 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 }
 
 async function captureScreen(page: Page, baseName: string): Promise<void> {
+  // An image that has just loaded starts its fade-in, which the next wait covers.
+  await waitForPaint(page);
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await waitForPaint(page);
