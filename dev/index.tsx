@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 
 import { createDevPlatform } from './browser/create-dev-platform';
 import { loadFonts } from './browser/fonts';
+import { disableImagePlaybackControls } from './browser/image-playback';
 import { Phone } from './browser/phone';
 import { Workbench } from './panel/workbench';
 
@@ -20,6 +21,7 @@ async function startDevice(): ReturnType<typeof createDevPlatform> {
 if (wideWindowQuery.matches && !isFramed) {
   registerRootComponent(Workbench);
 } else {
+  disableImagePlaybackControls();
   const platformPromise = startDevice();
   // The language selects the Chinese or Japanese form of a Han glyph.
   document.documentElement.lang = navigator.language;
