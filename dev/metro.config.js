@@ -7,6 +7,8 @@ const OUTPUT_DIRECTORIES = ['.dev-data', 'dist', 'dev/dist', 'test-results'];
 
 const repositoryRoot = path.join(__dirname, '..');
 const config = getDefaultConfig(__dirname);
+// The share extension's stand-in loads the extension's string catalog.
+config.resolver.assetExts.push('xcstrings');
 config.watchFolders = [repositoryRoot];
 // A write to a watched directory would refresh the running app.
 config.resolver.blockList = [

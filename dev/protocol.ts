@@ -25,6 +25,8 @@ export interface PreviewPage {
   synchronizeState(): Promise<void>;
   /** Sends the app to the background and brings it back. */
   triggerForeground(): void;
+  /** Asks for images, shows the share extension's sheet for them, and then returns to the app. */
+  shareFromAnotherApp(): Promise<void>;
 }
 
 declare global {

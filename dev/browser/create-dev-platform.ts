@@ -1,4 +1,5 @@
 import { createRemote, type PreviewPage } from '@/dev/protocol';
+import { showShareExtension } from '@/dev/share-extension/show-share-extension';
 import type {
   Archiver,
   BillingService,
@@ -71,9 +72,15 @@ export async function createDevPlatform(): Promise<Platform & PreviewPage> {
     }
   }
 
-  return {
+  const platform: Platform & PreviewPage = {
     synchronizeState,
     triggerForeground,
+    async shareFromAnotherApp() {
+      const files = await pickFiles(IMAGE_FILE_TYPES);
+      if (files.length === 0) return;
+      await showShareExtension(platform, files);
+      triggerForeground();
+    },
     async openDatabase() {
       const database = connectService<SqlDatabase & { open(): Promise<void> }>('database');
       await database.open();
@@ -112,4 +119,5 @@ export async function createDevPlatform(): Promise<Platform & PreviewPage> {
     }),
     configuration: { ...session.configuration, catalogUrl: `${deviceUrl}/catalog/catalog.json` },
   };
+  return platform;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { deviceAddress } from '@/dev/browser/device';
+import { ShareExtensionSection } from '@/dev/share-extension/panel-section';
 
 import { CloudSection } from './cloud-section';
 import { CatalogSection, ClockSection, DeviceSection, RecognitionSection } from './device-sections';
@@ -11,6 +12,7 @@ import { useDevice } from './use-device';
 
 const SECTIONS = [
   SamplesSection,
+  ShareExtensionSection,
   DeviceSection,
   ClockSection,
   RecognitionSection,

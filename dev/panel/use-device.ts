@@ -16,6 +16,7 @@ export interface PanelDevice extends DeviceSnapshot {
   runAction(action: () => unknown): void;
   updateState(changes: DeviceStateChanges): void;
   triggerForeground(): void;
+  shareFromAnotherApp(): Promise<void>;
   restartApp(): void;
 }
 
@@ -64,6 +65,7 @@ export function useDevice(getAppWindow: () => Window | null): {
     runAction,
     updateState: changes => runAction(() => controls.updateState(changes)),
     triggerForeground: () => getAppWindow()?.previewPage?.triggerForeground(),
+    shareFromAnotherApp: async () => getAppWindow()?.previewPage?.shareFromAnotherApp(),
     restartApp,
   };
   return { device, errorMessage };

@@ -1,0 +1,14 @@
+import type { Preview } from './preview';
+
+/** Opens the share extension's sheet with `images`, as another app's share sheet does. */
+export function shareFromAnotherApp(preview: Preview, images: Buffer[]): Promise<void> {
+  return preview.pickFiles(
+    () => preview.page.evaluate(() => void window.previewPage?.shareFromAnotherApp()),
+    images.map(bytes => ({ bytes })),
+  );
+}
+
+/** The sheet deletes its staged files before it closes. The result lets it close. */
+export function holdSheetOpen(preview: Preview): Promise<() => Promise<void>> {
+  return preview.holdCalls('fileStore.deletePath', { pattern: /\/picker\// });
+}
