@@ -34,3 +34,13 @@ it('restores a soft-deleted meme with its tag', async () => {
 
   expect(await services.tagService.listTags()).toMatchObject([{ name: 'cats', memeCount: 1 }]);
 });
+
+it.each(['mon', '曜日', 'cats'])('finds a meme in the full-text index by %j', async query => {
+  const services = await createServicesOverLibrary();
+  const meme = await saveMeme(services, { tags: ['cats'], text: 'monday again 月曜日' });
+  await saveMeme(services, { text: 'friday' });
+
+  const { items } = await services.searchService.searchMemes(query);
+
+  expect(items).toMatchObject([{ id: meme.id }]);
+});
