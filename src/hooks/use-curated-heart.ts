@@ -12,7 +12,7 @@ import { useLanguage } from './use-language';
 import { useSoftDeleteMemes } from './use-soft-delete-memes';
 import { useToast } from './use-toast';
 
-export interface CuratedHeart {
+interface CuratedHeart {
   /** Follows a tap at once, and the library otherwise. */
   isSaved: boolean;
   isSaving: boolean;

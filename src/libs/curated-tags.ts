@@ -4,13 +4,13 @@ import type { NewTag } from '@/src/types/record.type';
 
 import { getTagNameKey } from './tag-name';
 
-export interface CuratedTag {
+interface CuratedTag {
   name: string;
   nameKey: string;
   items: CuratedItem[];
 }
 
-/** Returns the tags of all languages, those of `firstLanguage` first. A shared spelling is one tag. */
+/** Returns the tags of all languages, `firstLanguage` first. A shared spelling is one tag. */
 export function mergeCuratedTags(item: CuratedItem, firstLanguage: Language): NewTag[] {
   const tagsByKey = new Map<string, NewTag>();
   for (const language of new Set([firstLanguage, ...LANGUAGES])) {
@@ -40,7 +40,7 @@ export function groupItemsByTag(items: CuratedItem[], language: Language): Curat
   return [...tagsByKey.values()].sort((left, right) => right.items.length - left.items.length);
 }
 
-/** Returns the other items that share a tag with `item`. A rare tag counts more than a common one. */
+/** Returns the other items that share a tag with `item`. A rarer shared tag ranks higher. */
 export function listRelatedItems(
   item: CuratedItem,
   items: CuratedItem[],

@@ -4,7 +4,7 @@ const MAX_ID_LENGTH = 128;
 const MAX_URL_LENGTH = 2048;
 
 /** One record of `catalog.json`, after validation. */
-export interface CatalogRecord {
+interface CatalogRecord {
   id: string;
   imageUrl: string;
   tags: Record<'en' | 'zhHant' | 'ja', string[]>;

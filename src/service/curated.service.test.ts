@@ -1,6 +1,14 @@
 import { buildRecord, createCatalogServices } from '@/test/support/catalog-server';
 import { hashBytes } from '@/test/support/images';
-import { getMeme, listLibraryFiles, listMemes, saveMeme } from '@/test/support/test-services';
+import { syncDevices } from '@/test/support/sync-devices';
+import { createTestPlatform } from '@/test/support/test-platform';
+import {
+  createTestServices,
+  getMeme,
+  listLibraryFiles,
+  listMemes,
+  saveMeme,
+} from '@/test/support/test-services';
 
 const IMAGE_PATH = '/m/c_1.png';
 
@@ -70,6 +78,20 @@ it('reports an item as saved only while its meme is live', async () => {
 
   await services.memeService.restoreMemes([memeId]);
   expect(await getSavedMemeIds()).toEqual(new Map([['c_1', memeId]]));
+});
+
+it('reports a save and a removal on another device after each sync', async () => {
+  const { services, item, saveItem, removeItem } = await createFixture();
+  const { cloudDirectory } = services.platform;
+  const otherDevice = await createTestServices(createTestPlatform({ cloudDirectory }));
+
+  await saveItem(item, 'en');
+  await syncDevices(services, otherDevice);
+  expect([...(await otherDevice.curatedService.getSavedMemeIds()).keys()]).toEqual(['c_1']);
+
+  await removeItem(item.id);
+  await syncDevices(services, otherDevice);
+  expect(await otherDevice.curatedService.getSavedMemeIds()).toEqual(new Map());
 });
 
 it('saves a removed item again without the network, at the top of the library', async () => {

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Pressable, Text, ZoomViewer } from '@/src/components/ui';
 
 /** Leaves room for the tags on a short screen. */
-const MAX_HEIGHT_FRACTION = 0.46;
+const MAX_HEIGHT_FRACTION = 0.5;
 
 interface CuratedImageProps {
   uri: string;

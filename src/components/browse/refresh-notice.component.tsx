@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button, FadeIn, Icon, type IconName, Text } from '@/src/components/ui';
 import type { ErrorCode } from '@/src/libs/app-error';
 
-interface RefreshFailureProps {
+interface RefreshNoticeProps {
   errorCode: ErrorCode;
   isRetrying: boolean;
   onRetry: () => void;
@@ -20,7 +20,7 @@ export function RefreshNotice({
   errorCode,
   isRetrying,
   onRetry,
-}: RefreshFailureProps): ReactElement {
+}: RefreshNoticeProps): ReactElement {
   const { t } = useTranslation();
 
   return (

@@ -5,7 +5,7 @@ import { getTagNameKey, isTagNameTooLong, splitTagInput } from '@/src/libs/tag-n
 import { catalogRecordSchema } from '@/src/schema/catalog.schema';
 import type { CuratedItem } from '@/src/types/catalog.type';
 
-export interface ParsedCatalog {
+interface ParsedCatalog {
   /** Newest first. */
   items: CuratedItem[];
   /** One message for each skipped record. */
