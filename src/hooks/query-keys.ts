@@ -9,6 +9,7 @@ export const queryKeys = {
   catalog: () => ['catalog'] as const,
   catalogCache: () => ['catalogCache'] as const,
   savedMemeIds: () => ['savedMemeIds'] as const,
+  product: () => ['product'] as const,
   totals: () => ['totals'] as const,
   search: (query: string, isTyping: boolean) => ['search', query, isTyping] as const,
   recentSearches: () => ['recentSearches'] as const,

@@ -36,6 +36,7 @@ export type RootStackParamList = {
   CloudSync: undefined;
   Language: undefined;
   About: undefined;
+  Paywall: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

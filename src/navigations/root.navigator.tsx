@@ -8,6 +8,7 @@ import { LanguagePage } from '@/src/pages/language.page';
 import { MemeDetailPage } from '@/src/pages/meme-detail.page';
 import { RecentlyDeletedPage } from '@/src/pages/recently-deleted.page';
 import { TagsPage } from '@/src/pages/tags.page';
+import { PaywallPage } from '@/src/pages/paywall.page';
 
 import type { RootStackParamList } from './navigation.type';
 import { TabNavigator } from './tab.navigator';
@@ -31,6 +32,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="CloudSync" component={CloudSyncPage} />
       <Stack.Screen name="Language" component={LanguagePage} />
       <Stack.Screen name="About" component={AboutPage} />
+      <Stack.Screen name="Paywall" component={PaywallPage} />
     </Stack.Navigator>
   );
 }

@@ -1,9 +1,11 @@
 import {
   Album,
   Asset,
+  AssetField,
   getPermissionsAsync,
   type PermissionResponse,
   PermissionStatus,
+  Query,
   requestPermissionsAsync,
 } from 'expo-media-library';
 
@@ -18,6 +20,10 @@ import { prepareTemporaryPath } from './temporary-path';
 /** An asset id of expo-media-library is this scheme followed by PhotoKit's local identifier. */
 const ASSET_ID_SCHEME = 'ph://';
 const ASSET_NOT_FOUND_CODE = 'ERR_ASSET_NOT_FOUND';
+
+function getLocalIdentifier(assetId: string): string {
+  return assetId.slice(ASSET_ID_SCHEME.length);
+}
 
 /** `granted` is true for limited access too, so only `accessPrivileges` identifies full access. */
 function convertPermission({ accessPrivileges, status }: PermissionResponse): PhotoAccess {
@@ -53,10 +59,7 @@ async function findExistingAssets(assetIds: string[]): Promise<Asset[]> {
 async function hashOriginal(fileStore: FileStore, assetId: string): Promise<string | null> {
   const path = await prepareTemporaryPath(fileStore);
   try {
-    const isExported = await photosModule.exportOriginal(
-      assetId.slice(ASSET_ID_SCHEME.length),
-      path,
-    );
+    const isExported = await photosModule.exportOriginal(getLocalIdentifier(assetId), path);
     return isExported ? await fileStore.hashFile(path) : null;
   } finally {
     await fileStore.deletePath(path);
@@ -73,6 +76,16 @@ export function createPhotosAlbum(fileStore: FileStore): PhotosAlbum {
       ),
     listAssetIds: albumId =>
       runWithFullAccess(async () => (await new Album(albumId).getAssets()).map(asset => asset.id)),
+    listAssetIdsModifiedSince: (time, limit) =>
+      runWithFullAccess(async () => {
+        const query = new Query()
+          .gte(AssetField.MODIFICATION_TIME, time)
+          .orderBy({ key: AssetField.MODIFICATION_TIME, ascending: true })
+          .limit(limit);
+        return (await query.exe()).map(asset => asset.id);
+      }),
+    getAssetFileName: assetId =>
+      runWithFullAccess(() => photosModule.getOriginalFileName(getLocalIdentifier(assetId))),
     assetExists: assetId => runWithFullAccess(async () => (await readFavorite(assetId)) !== null),
     hashAsset: assetId => runWithFullAccess(() => hashOriginal(fileStore, assetId)),
     createAsset: path =>

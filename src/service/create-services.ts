@@ -2,8 +2,10 @@ import type { Platform } from '@/src/types/platform';
 
 import { createExportService, type ExportService } from './backup/export.service';
 import { createFileImportService, type FileImportService } from './backup/file-import.service';
+import { createAlbumService, type AlbumService } from './album.service';
 import { createCatalogService, type CatalogService } from './catalog.service';
 import { createCuratedService, type CuratedService } from './curated.service';
+import { createEntitlementService, type EntitlementService } from './entitlement.service';
 import { createImportService, type ImportService } from './import.service';
 import { createIndexRebuildService, type IndexRebuildService } from './index-rebuild.service';
 import { createInboxService, type InboxService } from './inbox.service';
@@ -21,10 +23,12 @@ import { createSyncService, type SyncService } from './sync/sync.service';
 import { createTagService, type TagService } from './tag.service';
 
 export interface Services extends ServiceContext {
+  albumService: AlbumService;
   catalogService: CatalogService;
   curatedService: CuratedService;
   exportService: ExportService;
   fileImportService: FileImportService;
+  entitlementService: EntitlementService;
   importService: ImportService;
   indexRebuildService: IndexRebuildService;
   inboxService: InboxService;
@@ -47,6 +51,8 @@ export interface Services extends ServiceContext {
 export async function createServices(platform: Platform): Promise<Services> {
   const context = await openServiceContext(platform);
   const settingsService = await createSettingsService(context);
+  const entitlementService = await createEntitlementService(context);
+  const albumService = createAlbumService(context, settingsService, entitlementService);
   const memeService = createMemeService(context);
   const tagService = createTagService(context);
   const saveService = createSaveService(context);
@@ -64,10 +70,12 @@ export async function createServices(platform: Platform): Promise<Services> {
 
   return {
     ...context,
+    albumService,
     catalogService: createCatalogService(context),
     curatedService: createCuratedService(context, saveService),
     exportService,
     fileImportService,
+    entitlementService,
     importService,
     indexRebuildService,
     inboxService,
@@ -85,6 +93,8 @@ export async function createServices(platform: Platform): Promise<Services> {
       recognitionService.startQueue();
       void indexRebuildService.resumeRebuild();
       inboxService.startInbox();
+      entitlementService.startChecks();
+      albumService.startReconciling();
       maintenanceService.startMaintenance();
       syncService.startSync();
     },

@@ -1,5 +1,7 @@
 import mitt, { type Emitter } from 'mitt';
 
+import type { AlbumStatus } from '@/src/types/album.type';
+import type { Entitlement } from '@/src/types/platform';
 import type { RebuildStatus } from '@/src/types/search.type';
 import type { Settings } from '@/src/types/settings.type';
 import type { SyncStatus } from '@/src/types/sync.type';
@@ -21,11 +23,15 @@ type EventPayloads = {
   rebuildStatusChanged: RebuildStatus;
   settingsChanged: Settings;
   syncStatusChanged: SyncStatus;
+  entitlementChanged: Entitlement;
+  albumChanged: AlbumStatus;
   foregrounded: undefined;
   inboxImported: undefined;
   /** A service with a timer or a platform listener releases it on this event. */
   stopping: undefined;
 };
+
+export type ServiceEventName = keyof EventPayloads;
 
 export type ServiceEvents = Emitter<EventPayloads>;
 

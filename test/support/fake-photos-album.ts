@@ -1,12 +1,16 @@
+import { basename } from 'node:path';
+
 import { simulateDelay } from '@/dev/stand-ins/delay';
 import { AppError } from '@/src/libs/app-error';
-import type { FileStore, PhotoAccess, PhotosAlbum } from '@/src/types/platform';
+import type { Clock, FileStore, PhotoAccess, PhotosAlbum } from '@/src/types/platform';
 
 const WEBP_SIGNATURE_PATTERN = /^RIFF.{4}WEBP$/s;
 
 export interface PhotoAsset {
   id: string;
   contentHash: string;
+  fileName: string;
+  modifiedAt: number;
   isFavorite: boolean;
 }
 
@@ -45,6 +49,7 @@ export function createPhotoLibrary(): PhotoLibrary {
 
 export function createFakePhotosAlbum(
   fileStore: Pick<FileStore, 'hashFile' | 'readBytes'>,
+  clock: Clock,
   library = createPhotoLibrary(),
 ): FakePhotosAlbum {
   const state: PhotosState = {
@@ -104,6 +109,15 @@ export function createFakePhotosAlbum(
     },
     ensureAlbum: title => (library.album ? runRead : runChange)(() => createAlbum(title)),
     listAssetIds: albumId => runRead(() => [...getAlbumAssetIds(albumId)]),
+    listAssetIdsModifiedSince: (time, limit) =>
+      runRead(() =>
+        [...library.assets.values()]
+          .filter(asset => asset.modifiedAt >= time)
+          .sort((left, right) => left.modifiedAt - right.modifiedAt)
+          .slice(0, limit)
+          .map(asset => asset.id),
+      ),
+    getAssetFileName: assetId => runRead(() => library.assets.get(assetId)?.fileName ?? null),
     assetExists: assetId => runRead(() => library.assets.has(assetId)),
     hashAsset: assetId => runRead(() => library.assets.get(assetId)?.contentHash ?? null),
     isFavorite: assetId => runRead(() => library.assets.get(assetId)?.isFavorite ?? false),
@@ -115,7 +129,13 @@ export function createFakePhotosAlbum(
           throw new AppError('photoChangeRefused', `Photos does not accept the WebP file ${path}`);
         }
         const id = `asset-${library.nextId++}`;
-        library.assets.set(id, { id, contentHash, isFavorite: false });
+        library.assets.set(id, {
+          id,
+          contentHash,
+          fileName: basename(path),
+          modifiedAt: clock.getTime(),
+          isFavorite: false,
+        });
         return id;
       });
     },

@@ -104,7 +104,7 @@ export function createTestPlatform(options: TestPlatformOptions = {}): TestPlatf
     clipboard: createFakeClipboard(),
     syncStore,
     billingService: createBillingService(clock),
-    photosAlbum: createFakePhotosAlbum(fileStore, options.photoLibrary),
+    photosAlbum: createFakePhotosAlbum(fileStore, clock, options.photoLibrary),
     clock,
     system: createFakeSystemService(),
     configuration: {

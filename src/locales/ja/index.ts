@@ -7,6 +7,7 @@ export { errors } from './errors';
 export { importMessages as import } from './import';
 export { inbox } from './inbox';
 export { library } from './library';
+export { premium } from './premium';
 export { search } from './search';
 export { settings } from './settings';
 export { sync } from './sync';

@@ -29,8 +29,6 @@ export const LIBRARY_MIGRATION = [
     createdAt INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL,
     deletedAt INTEGER,
-    photosAssetId TEXT,
-    favoritedBySync INTEGER NOT NULL DEFAULT 0,
     needsPush INTEGER NOT NULL,
     remoteVersion TEXT,
     ocrStatus TEXT NOT NULL CHECK (ocrStatus IN ('pending', 'done', 'failed')),

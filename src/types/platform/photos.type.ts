@@ -12,6 +12,10 @@ export interface PhotosAlbum {
   /** Creates the album if it is absent, and returns its id. */
   ensureAlbum(title: string): Promise<string>;
   listAssetIds(albumId: string): Promise<string[]>;
+  /** Searches the whole photo library, and returns the earliest modification first. */
+  listAssetIdsModifiedSince(time: number, limit: number): Promise<string[]>;
+  /** Returns the name of the imported file, or null when the asset no longer exists. */
+  getAssetFileName(assetId: string): Promise<string | null>;
   assetExists(assetId: string): Promise<boolean>;
   /** Returns the SHA-256 of the asset's original bytes, or null when the asset no longer exists. */
   hashAsset(assetId: string): Promise<string | null>;
