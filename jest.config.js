@@ -34,6 +34,12 @@ module.exports = {
       ...sharedOptions,
       displayName: 'ios',
       preset: 'jest-expo/ios',
+      moduleNameMapper: {
+        ...sharedOptions.moduleNameMapper,
+        // As in Metro: the worklets plugin needs the source of the gesture callbacks.
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
       resolver: 'react-native-worklets/jest/resolver',
       testMatch: ['**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
       setupFiles: [

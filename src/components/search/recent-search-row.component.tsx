@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -19,11 +19,15 @@ interface RecentSearchRowProps {
 export function RecentSearchRow({ query, field }: RecentSearchRowProps): ReactElement {
   const { t } = useTranslation();
   const { removeRecentSearch } = useRecentSearchActions();
+  // The release that ends a swipe must not also count as a press.
+  const [isSwiping, setIsSwiping] = useState(false);
   const removeLabel = t('search.recent.remove');
 
   return (
     <Swipeable
       rightThreshold={REMOVE_THRESHOLD}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={() => removeRecentSearch(query)}
       renderRightActions={() => (
         <View aria-hidden className="flex-1 items-end justify-center bg-danger px-4">
@@ -38,6 +42,7 @@ export function RecentSearchRow({ query, field }: RecentSearchRowProps): ReactEl
         title={query}
         icon="history"
         iconColor="muted"
+        disabled={isSwiping}
         onPress={() => field.submitQuery(query)}
         accessibilityActions={[{ name: 'remove', label: removeLabel }]}
         onAccessibilityAction={() => removeRecentSearch(query)}
@@ -48,6 +53,7 @@ export function RecentSearchRow({ query, field }: RecentSearchRowProps): ReactEl
             color="muted"
             size={20}
             className="mr-1"
+            isDisabled={isSwiping}
             onPress={() => field.editQuery(`${query} `)}
           />
         }
