@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Icon, type IconName, Pressable, Text } from '@/src/components/ui';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme';
+
+/** Two labels and a title share 320 points. A long press shows the large content viewer. */
+const MAX_FONT_SCALE = 1.1;
 
 interface HeaderActionProps {
   /** Shown as text, unless there is an `icon`. */
@@ -35,7 +37,7 @@ export function HeaderAction({
       {icon ? (
         <Icon name={icon} size={28} color="on-header" />
       ) : (
-        <Text variant="label" color="on-header" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        <Text variant="label" color="on-header" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {label}
         </Text>
       )}

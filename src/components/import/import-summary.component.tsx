@@ -41,7 +41,11 @@ function CountCard({ label, count, color }: CountCardProps): ReactElement {
       <Text variant="display" color={count === 0 ? 'muted' : color} maxFontSizeMultiplier={1.4}>
         {formatCount(count)}
       </Text>
-      <Text color="muted" className="text-center text-[12px] leading-[16px]">
+      <Text
+        color="muted"
+        maxFontSizeMultiplier={1.4}
+        className="max-w-full text-center text-[12px] leading-[16px]"
+      >
         {label}
       </Text>
     </View>

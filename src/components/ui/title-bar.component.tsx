@@ -11,19 +11,22 @@ interface TitleBarProps extends Pick<TextProps, 'variant' | 'color'> {
   right?: ReactNode;
 }
 
-/** Keeps the title centred by giving both sides the width of the wider one. */
+/** Shrinks before the title does, so a long title moves off centre before it is cut. */
+function Spacer({ width }: { width: number }): ReactElement {
+  return <View style={{ width: Math.max(0, width), flexShrink: 10_000 }} />;
+}
+
+/** Keeps the title centred by padding the narrower side to the width of the wider one. */
 export function TitleBar({ title, variant, color, left, right }: TitleBarProps): ReactElement {
   const [leftWidth, setLeftWidth] = useState(0);
   const [rightWidth, setRightWidth] = useState(0);
-  const sideStyle = { minWidth: Math.max(leftWidth, rightWidth) };
 
   return (
-    <View className="min-h-11 flex-row items-center gap-1">
-      <View className="items-start" style={sideStyle}>
-        <View className="flex-row" onLayout={event => setLeftWidth(event.nativeEvent.layout.width)}>
-          {left}
-        </View>
+    <View className="min-h-11 flex-row items-center">
+      <View className="flex-row" onLayout={event => setLeftWidth(event.nativeEvent.layout.width)}>
+        {left}
       </View>
+      <Spacer width={rightWidth - leftWidth} />
       <Text
         role="heading"
         variant={variant}
@@ -32,17 +35,13 @@ export function TitleBar({ title, variant, color, left, right }: TitleBarProps):
         adjustsFontSizeToFit
         minimumFontScale={0.6}
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        className="flex-1 text-center"
+        className="shrink grow px-1 text-center"
       >
         {title}
       </Text>
-      <View className="items-end" style={sideStyle}>
-        <View
-          className="flex-row"
-          onLayout={event => setRightWidth(event.nativeEvent.layout.width)}
-        >
-          {right}
-        </View>
+      <Spacer width={leftWidth - rightWidth} />
+      <View className="flex-row" onLayout={event => setRightWidth(event.nativeEvent.layout.width)}>
+        {right}
       </View>
     </View>
   );
