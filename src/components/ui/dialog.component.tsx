@@ -60,7 +60,7 @@ export function Dialog({
         style={[{ margin: 'auto', width: '86%', maxWidth: 340, flexShrink: 1 }, zoomStyle]}
       >
         <View
-          className="shrink overflow-hidden rounded-sheet bg-surface"
+          className="shrink overflow-hidden rounded-sheet border border-border bg-surface"
           style={{ marginBottom: insets.bottom + 8 }}
         >
           <ScrollView

@@ -5,7 +5,7 @@ export const library: Translation<'library'> = {
   filters: { label: '篩選', all: '全部', mostSent: '最常傳送', untagged: '未加標籤' },
   empty: {
     title: '還沒有梗圖',
-    message: '梗圖不再塞滿相簿，用標籤或圖上的字就能找到。',
+    message: '把梗圖和相簿分開收藏，之後用標籤或圖片上的文字就能馬上找到。',
     hint: '也可以在任何 App 點「分享」，再選 Quipbox。',
   },
   emptyFilter: {
