@@ -31,8 +31,8 @@ export async function createDatabase(connection: SqlDatabase): Promise<Database>
   async function executeTransaction<Result>(
     callback: (transaction: SqlExecutor) => Promise<Result>,
   ): Promise<Result> {
-    await connection.executeSql('BEGIN IMMEDIATE');
     try {
+      await connection.executeSql('BEGIN IMMEDIATE');
       const result = await callback(executor);
       await connection.executeSql('COMMIT');
       return result;
