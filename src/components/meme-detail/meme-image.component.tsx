@@ -40,7 +40,7 @@ export function MemeImage({ memeId, container }: MemeImageProps): ReactElement {
     // The light ground keeps black text on a transparent image legible.
     <View className="bg-track" style={fitContainer(meme.width / meme.height, container)}>
       <Image
-        alt=""
+        accessibilityLabel=""
         source={{ uri: memeService.getImageUri(meme) }}
         contentFit="contain"
         cachePolicy="memory"

@@ -25,7 +25,7 @@ export function NextMemeBar({ memeId, hasNext, onNext }: NextMemeBarProps): Reac
       <View className="h-16 w-16 overflow-hidden rounded-tile bg-background">
         {meme && (
           <Image
-            alt=""
+            accessibilityLabel=""
             source={{ uri: memeService.getImageUri(meme) }}
             contentFit="contain"
             cachePolicy="memory"

@@ -37,7 +37,8 @@ function ZoomableImage({
           onSwipe={direction => (direction === 'up' || direction === 'down') && onClose()}
         >
           <Image
-            alt={ariaLabel}
+            accessible
+            accessibilityLabel={ariaLabel}
             source={{ uri }}
             contentFit="contain"
             cachePolicy="memory"
