@@ -4,6 +4,8 @@ import { AccessibilityInfo, KeyboardAvoidingView, Pressable, StyleSheet, View } 
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsTopLayer } from './use-is-top-layer';
+
 interface ModalLayerProps {
   role: 'dialog' | 'alertdialog';
   'aria-label': string;
@@ -22,6 +24,8 @@ export function ModalLayer({
   children,
 }: PropsWithChildren<ModalLayerProps>): ReactElement {
   const insets = useSafeAreaInsets();
+  // Two modal siblings, such as a dialog over a sheet, would hide each other from VoiceOver.
+  const isTopLayer = useIsTopLayer();
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
   useEffect(() => {
@@ -29,7 +33,12 @@ export function ModalLayer({
   }, [ariaLabel]);
 
   return (
-    <OverlayContainer role={role} aria-modal aria-label={ariaLabel} onAccessibilityEscape={onClose}>
+    <OverlayContainer
+      role={role}
+      aria-modal={isTopLayer}
+      aria-label={ariaLabel}
+      onAccessibilityEscape={onClose}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable
           aria-hidden
