@@ -10,8 +10,18 @@ interface SearchFixtures {
   language: Language;
 }
 
-/** Each query matches both tags and text of the sample memes. */
-const QUERIES: Record<Language, string> = { en: 'wo', 'zh-Hant': '好', ja: 'ね' };
+/** The captions of the first sample memes. */
+const SAMPLES = [
+  ...[
+    'THIS IS TOTALLY OK',
+    '我就爛',
+    'WE DID IT SOMEHOW',
+    'もう無理',
+    'me, replying three days later',
+  ],
+  ...['收到', 'ME THINKING IT WAS FRIDAY', 'おつかれ', 'MONDAY AGAIN', '傻眼', 'I AM DECEASED'],
+].map(text => ({ text }));
+const QUERIES: Record<Language, string> = { en: 'm', 'zh-Hant': '上', ja: 'り' };
 const RECENT_SEARCHES = ['傻眼', 'deadline cat', 'もう無理', 'monday'];
 
 async function openSearch({ page, preview }: SearchFixtures, query = ''): Promise<void> {
@@ -21,7 +31,7 @@ async function openSearch({ page, preview }: SearchFixtures, query = ''): Promis
 }
 
 async function typeQuery(fixtures: SearchFixtures): Promise<void> {
-  await fixtures.preview.seedSampleMemes(48);
+  await fixtures.preview.seedSampleMemes(SAMPLES.length, SAMPLES);
   await openSearch(fixtures, QUERIES[fixtures.language]);
   await expect(fixtures.page.getByTestId('suggestion').first()).toBeVisible();
 }
@@ -40,7 +50,7 @@ defineScreenState('search-first-use', async fixtures => {
 
 defineScreenState('search-recents', async fixtures => {
   const { page, preview, t } = fixtures;
-  await preview.seedSampleMemes(18);
+  await preview.seedSampleMemes(SAMPLES.length, SAMPLES);
   await preview.openApp();
   await page.getByRole('button', { name: t('library.select'), exact: true }).click();
   for (const index of [0, 1, 2]) {
@@ -77,7 +87,7 @@ defineScreenState('search-no-results', async fixtures => {
 });
 
 defineScreenState('search-close-matches', async fixtures => {
-  await fixtures.preview.seedSampleMemes(6, [{ tags: ['monday'] }, { tags: ['monday'] }]);
+  await fixtures.preview.seedSampleMemes(SAMPLES.length, SAMPLES);
   await openSearch(fixtures, 'mondya');
   await expect(fixtures.page.getByText(fixtures.t('search.noResults.closeMatches'))).toBeVisible();
 });

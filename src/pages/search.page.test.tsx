@@ -56,7 +56,7 @@ function holdResponse({ searchService }, heldQuery) {
 describe('empty field', () => {
   it('introduces search on first use, and searches a top tag', async () => {
     const { user } = await renderSearch(MONDAY, CATS);
-    await findHeading('Find it before the moment passes');
+    await findHeading('Find any meme in seconds');
 
     await user.press(await findButton('cats, 1'));
 

@@ -16,6 +16,8 @@ const IGNORED_PATTERN = new RegExp(
   `[${QUOTATION_MARKS}${INVISIBLE_CHARACTERS}${VARIATION_SELECTORS}${DIACRITICS}${SURROGATES}]`,
   'gu',
 );
+/** ASCII text without quotation marks needs no Unicode normalisation, which is the slow step. */
+const NON_PLAIN_PATTERN = /[^\n -!#-&(-_a-~]/;
 const CONTROL_PATTERN = /[\0-\x1f\x7f-\x9f]/g;
 const VARIANT_PATTERN = /[ς〜\u30a1-\u30f6ヽヾ\u3400-\u9fff]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
@@ -54,6 +56,9 @@ function getCanonicalForm(character: string): string {
 
 /** The steps of `normalizeText` that depend on one character and its combining marks only. */
 export function foldCharacters(text: string): string {
+  if (!NON_PLAIN_PATTERN.test(text)) {
+    return text.toLowerCase().replaceAll('\n', ' ');
+  }
   return (
     text
       // Before decomposition for `´`, which becomes a space, and after it for `é` and `＂`.

@@ -33,7 +33,7 @@ export function findTagRanges(name: string, words: string[]): TextRange[] {
 
 /** Prefers an occurrence that starts a word, which is what people expect to see highlighted. */
 function findOccurrence(normalizedText: string, word: string): TextRange | [] {
-  const wordStart = ` ${normalizedText.replaceAll('\n', ' ')}`.indexOf(` ${word}`);
+  const wordStart = ` ${normalizedText}`.indexOf(` ${word}`);
   const start = wordStart >= 0 ? wordStart : normalizedText.indexOf(word);
   return start < 0 ? [] : { start, end: start + word.length };
 }

@@ -2,7 +2,7 @@ export const search = {
   field: 'Search tags or words in a meme',
   clearField: 'Clear the search field',
   firstUse: {
-    title: 'Find it before the moment passes',
+    title: 'Find any meme in seconds',
     message: 'Type a tag, or any words in the picture, in English, Chinese or Japanese.',
   },
   recentlySent: 'Recently sent',
