@@ -11,9 +11,8 @@ async function importNewMeme(preview: Preview): Promise<string> {
   const { page } = preview;
   const bytes = await generateImage();
   await page.getByRole('tab', { name: 'Library' }).click();
-  await page.getByRole('button', { name: 'Add memes' }).click();
   await preview.pickFiles(
-    () => page.getByRole('button', { name: 'Import from Photos' }).click(),
+    () => page.getByRole('button', { name: 'Add memes' }).click(),
     [{ bytes }],
   );
   await page.getByRole('button', { name: 'Done' }).click();

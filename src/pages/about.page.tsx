@@ -18,11 +18,13 @@ export function AboutPage(): ReactElement {
   return (
     <SettingsScreen title={t('settings.sections.about')}>
       <View className="items-center px-4 pt-7">
-        <Image
-          alt=""
-          source={require('@/src/assets/images/app-icon.png')}
-          style={{ width: 84, height: 84, borderRadius: 19 }}
-        />
+        <View aria-hidden>
+          <Image
+            alt=""
+            source={require('@/src/assets/images/app-icon.png')}
+            style={{ width: 84, height: 84, borderRadius: 19 }}
+          />
+        </View>
         <Text variant="title" className="mt-3">
           {t('common.appName')}
         </Text>

@@ -48,7 +48,9 @@ it("opens the store's subscription sheet", async () => {
 
   await user.press(screen.getByRole('button', { name: 'Manage subscription' }));
 
-  await waitFor(() => expect(services.platform.billingService.state.manageSubscriptionCount).toBe(1));
+  await waitFor(() =>
+    expect(services.platform.billingService.state.manageSubscriptionCount).toBe(1),
+  );
 });
 
 it('shows an expiry as soon as the store reports it', async () => {

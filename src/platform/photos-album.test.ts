@@ -13,7 +13,9 @@ import { createPhotosAlbum } from './photos-album';
 jest.mock('expo-media-library', () => jest.requireActual('@/test/support/native/media-library'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('@/modules/quipbox-files', () => ({}));
-jest.mock('@/modules/quipbox-photos', () => ({ photosModule: { exportOriginal: jest.fn() } }));
+jest.mock('@/modules/quipbox-photos', () => ({
+  photosModule: { exportOriginal: jest.fn(), getOriginalFileName: jest.fn() },
+}));
 
 const fileStore = createFileStore('/app-group');
 const photosAlbum = createPhotosAlbum(fileStore);
@@ -111,4 +113,11 @@ it('deletes the exported copy after hashing it', async () => {
 
 it('returns no hash for an asset that no longer exists', async () => {
   expect(await photosAlbum.hashAsset(ABSENT_ID)).toBeNull();
+});
+
+it("reads an asset's imported file name by its local identifier", async () => {
+  photosModule.getOriginalFileName.mockResolvedValue('meme.png');
+
+  expect(await photosAlbum.getAssetFileName(ASSET_ID)).toBe('meme.png');
+  expect(photosModule.getOriginalFileName).toHaveBeenCalledWith('A1/L0/001');
 });

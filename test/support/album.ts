@@ -1,8 +1,7 @@
 import { UNDO_PERIOD_MILLISECONDS } from '@/src/service/album/remove-memes';
 import type { Meme } from '@/src/types/meme.type';
 
-import type { PhotoLibrary } from './fake-photos-album';
-import { createTestPlatform } from './test-platform';
+import { createTestPlatform, type TestPlatformOptions } from './test-platform';
 import { createTestServices, restartServices, saveMemes, type TestServices } from './test-services';
 
 async function startAlbumJobs(services: TestServices): Promise<TestServices> {
@@ -12,9 +11,9 @@ async function startAlbumJobs(services: TestServices): Promise<TestServices> {
   return services;
 }
 
-/** A subscriber with the album off. Pass another device's `photoLibrary` to share its photos. */
-export async function createSubscriber(photoLibrary?: PhotoLibrary): Promise<TestServices> {
-  const services = await createTestServices(createTestPlatform({ photoLibrary }));
+/** A subscriber with the album off. */
+export async function createSubscriber(options?: TestPlatformOptions): Promise<TestServices> {
+  const services = await createTestServices(createTestPlatform(options));
   services.platform.billingService.grantSubscription();
   return startAlbumJobs(services);
 }

@@ -6,8 +6,8 @@ export const premium = {
     on: 'Premium is on',
     expired: 'Premium has ended',
     trialEnds: 'Free trial ends {{date}}',
-    activeUntil: 'Paid through {{date}}',
-    endedOn: 'Ended {{date}}. Tap to resubscribe.',
+    activeUntil: 'Current period ends {{date}}',
+    endedOn: 'Ended {{date}} · Resubscribe',
   },
   manage: 'Manage subscription',
   album: {
@@ -28,7 +28,7 @@ export const premium = {
     enable: {
       title: 'Add your memes to Photos?',
       message:
-        'Quipbox keeps them in an album called “{{albumTitle}}”. They’ll also appear in your photo library, and stay there if you turn this off.',
+        'Your memes go into an album called “{{albumTitle}}”. They’ll also appear in your photo library, and stay there if you turn this off.',
       confirm: 'Add to Photos',
     },
     access: {

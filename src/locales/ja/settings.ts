@@ -18,7 +18,7 @@ export const settings: Translation<'settings'> = {
     privacyTitle: 'プライバシー',
     privacy: {
       trackingTitle: '登録も広告も追跡もなし',
-      trackingMessage: '開発者があなたのデータを収集することはありません。',
+      trackingMessage: '開発者はデータを一切収集しません。',
       storageTitle: 'ミームはあなただけのもの',
       storageMessage:
         '保存先はこのiPhoneとあなた専用のiCloudだけ。文字の読み取りも端末内で行います。',

@@ -13,7 +13,7 @@ export const premium: Translation<'premium'> = {
   },
   manage: '管理訂閱',
   album: {
-    title: '「照片」相簿',
+    title: '照片相簿',
     favorites: '同時加入喜好項目',
     off: '自動把梗圖放進「照片」的相簿',
     count_other: '相簿裡有 {{count, number}} 張梗圖',

@@ -16,7 +16,7 @@ async function expectPhotoCount(services, expectedCount) {
 }
 
 async function fillAlbumWith(fixtureName, photoLibrary) {
-  const services = await createSubscriber(photoLibrary);
+  const services = await createSubscriber({ photoLibrary });
   await saveMeme(services, { bytes: readFixture(fixtureName) });
   await enableAlbum(services);
   return services;
@@ -79,7 +79,7 @@ describe('another installation with the same photo library', () => {
 
   it('matches a photo that the other iPhone added later', async () => {
     const { services: first } = await createFilledAlbum(1);
-    const second = await createSubscriber(first.platform.photosAlbum.library);
+    const second = await createSubscriber({ photoLibrary: first.platform.photosAlbum.library });
     await saveMeme(second);
     await enableAlbum(second);
     const bytes = await generateImage();
