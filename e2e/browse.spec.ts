@@ -105,3 +105,17 @@ test('saves from the large view, and shares the saved meme', async ({ page, prev
 
   await expect(preview.shareSheet).toBeVisible();
 });
+
+test('keeps the scroll position after the large view', async ({ page, preview }) => {
+  await openBrowse(page, preview);
+  const firstTile = page.getByRole('button', { name: 'stress, reaction, work' }).first();
+  const laterTile = page.getByRole('button', { name: /^coffee, / }).first();
+  await firstTile.hover();
+  await page.mouse.wheel(0, 700);
+  await laterTile.click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Browse' })).toBeVisible();
+  await expect(laterTile).toBeInViewport();
+});

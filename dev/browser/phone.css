@@ -6,6 +6,15 @@
   padding: 59px 0 34px !important;
 }
 
+/*
+ * On iOS a covered screen keeps its layout. Under display: none, FlashList measures every tile as
+ * zero, mounts them all and loses the scroll position.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 * {
   scrollbar-width: none;
 }
