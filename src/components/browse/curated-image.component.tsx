@@ -37,7 +37,7 @@ export function CuratedImage({ uri, 'aria-label': ariaLabel }: CuratedImageProps
       ) : (
         <Pressable aria-label={ariaLabel} onPress={() => setIsZoomed(true)} className="flex-1">
           <Image
-            alt=""
+            accessibilityLabel=""
             source={{ uri }}
             contentFit="contain"
             cachePolicy="memory-disk"

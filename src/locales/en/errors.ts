@@ -34,7 +34,7 @@ export const errors: Record<ErrorCode, string> = {
   catalogTooLarge: 'The collection is too large for this version of Quipbox.',
   inboxEntryDamaged: 'The image didn’t arrive intact. Share it again.',
   inboxEntryTooNew: 'Update Quipbox to finish saving.',
-  downloadFailed: 'The download failed. Check your connection and try again.',
+  downloadFailed: 'The download failed. Check your connection.',
   archiveDamaged: 'The ZIP file is damaged and can’t be opened.',
   archiveEmpty: 'The ZIP file has no images in it.',
   archiveTooLarge:

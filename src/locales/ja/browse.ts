@@ -11,7 +11,7 @@ export const browse: Translation<'browse'> = {
   saving: '保存中…',
   saved: 'ライブラリに保存しました',
   view: '表示',
-  saveFailed: '保存できませんでした。{{reason}}',
+  saveFailed: '未保存です。{{reason}}',
   related: '似ているミーム',
   imageFailed: '画像を読み込めません。タップして再試行できます。',
 };

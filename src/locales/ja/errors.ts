@@ -34,7 +34,7 @@ export const errors: Translation<'errors'> = {
   catalogTooLarge: 'コレクションが大きすぎるため、このバージョンのQuipboxでは読み込めません。',
   inboxEntryDamaged: '画像を正しく受け取れませんでした。もう一度共有してください。',
   inboxEntryTooNew: '保存を完了するには、Quipboxをアップデートしてください。',
-  downloadFailed: 'ダウンロードできませんでした。通信環境を確認してもう一度お試しください。',
+  downloadFailed: 'ダウンロードに失敗しました。通信環境を確認してください。',
   archiveDamaged: 'ZIPファイルが破損しているため開けません。',
   archiveEmpty: 'ZIPファイルに画像が入っていません。',
   archiveTooLarge:

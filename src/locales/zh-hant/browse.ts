@@ -2,8 +2,8 @@ import type { Translation } from '../translation.type';
 
 export const browse: Translation<'browse'> = {
   loadFailed: '無法載入精選梗圖',
-  refreshFailed: '無法查看新梗圖',
-  refresh: '查看新梗圖',
+  refreshFailed: '無法更新精選梗圖',
+  refresh: '更新精選梗圖',
   refreshed: '精選梗圖已是最新',
   emptyTitle: '目前還沒有精選梗圖',
   emptyMessage: '新梗圖準備中，晚點再來看看。',

@@ -32,7 +32,7 @@ export const errors: Translation<'errors'> = {
   catalogTooLarge: '精選梗圖的資料太大，這個版本的 Quipbox 無法載入。',
   inboxEntryDamaged: '圖片沒有完整送達，請再分享一次。',
   inboxEntryTooNew: '請更新 Quipbox 以完成儲存。',
-  downloadFailed: '下載失敗，請檢查網路連線後再試一次。',
+  downloadFailed: '下載失敗，請檢查網路連線。',
   archiveDamaged: 'ZIP 檔案已損毀，無法開啟。',
   archiveEmpty: 'ZIP 檔裡沒有圖片。',
   archiveTooLarge: '儲存空間不足，無法解開這個 ZIP 檔。請釋出空間後再試一次。',
