@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -50,7 +50,9 @@ export function useCuratedHeart(item: CuratedItem): CuratedHeart {
     try {
       const savedMemeId = await curatedService.saveItem(item, language);
       if (savedMemeId !== null && isLatestTap()) {
-        const openMeme = (): void => navigation.navigate('MemeDetail', { memeId: savedMemeId });
+        // `navigate` would reuse a Meme Detail page that the user has opened since.
+        const openMeme = (): void =>
+          navigation.dispatch(StackActions.push('MemeDetail', { memeId: savedMemeId }));
         showToast({
           message: t('browse.saved'),
           action: { label: t('browse.view'), onPress: openMeme },

@@ -1,9 +1,8 @@
-import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Icon, Pressable, Text, ZoomViewer } from '@/src/components/ui';
+import { Icon, Pressable, Text, WholeImage, ZoomViewer } from '@/src/components/ui';
 
 /** Leaves room for the tags on a short screen. */
 const MAX_HEIGHT_FRACTION = 0.5;
@@ -36,16 +35,7 @@ export function CuratedImage({ uri, 'aria-label': ariaLabel }: CuratedImageProps
         </Pressable>
       ) : (
         <Pressable aria-label={ariaLabel} onPress={() => setIsZoomed(true)} className="flex-1">
-          <Image
-            accessibilityLabel=""
-            source={{ uri }}
-            contentFit="contain"
-            cachePolicy="memory-disk"
-            useAppleWebpCodec={false}
-            accessibilityIgnoresInvertColors
-            style={StyleSheet.absoluteFill}
-            onError={() => setHasFailed(true)}
-          />
+          <WholeImage uri={uri} cachePolicy="memory-disk" onError={() => setHasFailed(true)} />
         </Pressable>
       )}
       <ZoomViewer

@@ -1,10 +1,9 @@
-import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutRectangle, View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 
-import { Icon, Text } from '@/src/components/ui';
+import { Icon, Text, WholeImage } from '@/src/components/ui';
 import { useMeme } from '@/src/hooks/use-memes';
 import { useServices } from '@/src/providers/services.provider';
 
@@ -37,16 +36,11 @@ export function MemeImage({ memeId, container }: MemeImageProps): ReactElement {
   }
 
   return (
-    // The light ground keeps black text on a transparent image legible.
+    // The background keeps black text on a transparent image legible.
     <View className="bg-track" style={fitContainer(meme.width / meme.height, container)}>
-      <Image
-        accessibilityLabel=""
-        source={{ uri: memeService.getImageUri(meme) }}
-        contentFit="contain"
-        cachePolicy="memory"
-        useAppleWebpCodec={false}
-        accessibilityIgnoresInvertColors
-        style={{ flex: 1 }}
+      <WholeImage
+        uri={memeService.getImageUri(meme)}
+        enforceEarlyResizing={!meme.isAnimated}
         onError={() => setHasFailed(true)}
       />
     </View>

@@ -72,6 +72,8 @@ export function MemePager({
           onTap={onPress}
         />
       )}
+      {/* Leaves the screen's edge to the back swipe. */}
+      <View collapsable={false} className="absolute inset-y-0 left-0 w-5" />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Dialog, Sheet, Text, TextField } from '@/src/components/ui';
+import { Button, Dialog, Sheet, SheetTextField, Text } from '@/src/components/ui';
 import { useErrorMessage } from '@/src/hooks/use-error-message';
 import { useServices } from '@/src/providers/services.provider';
 import type { Meme } from '@/src/types/meme.type';
@@ -22,7 +22,7 @@ export function TextCorrectionSheet({
   const { t } = useTranslation();
   const { recognitionService } = useServices();
   const getErrorMessage = useErrorMessage();
-  // Null until the user types. The field is uncontrolled, which keeps composition intact.
+  // Null until the user types.
   const [draft, setDraft] = useState<string | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const correction = useMutation({
@@ -62,11 +62,10 @@ export function TextCorrectionSheet({
         right={<Button variant="plain" label={t('detail.text.save')} onPress={saveText} />}
       >
         <View className="gap-2 px-4 pb-3 pt-1">
-          <TextField
+          <SheetTextField
             multiline
-            autoFocus
             aria-label={t('detail.text.title')}
-            defaultValue={meme.ocrText}
+            initialText={meme.ocrText}
             onChangeText={setDraft}
             errorMessage={correction.error && getErrorMessage(correction.error)}
           />

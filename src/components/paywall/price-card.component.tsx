@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Skeleton, SkeletonBlock, Text } from '@/src/components/ui';
+import { Skeleton, SkeletonBlock, Text, useAnnouncement } from '@/src/components/ui';
 import { useErrorMessage } from '@/src/hooks/use-error-message';
 import type { Product } from '@/src/types/platform';
 
@@ -16,6 +16,7 @@ interface PriceCardProps {
 export function PriceCard({ product, error }: PriceCardProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  useAnnouncement(error && getErrorMessage(error));
 
   if (error) {
     return (

@@ -1,7 +1,7 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { FadeIn, Icon, Text } from '@/src/components/ui';
+import { FadeIn, Icon, Text, useAnnouncement } from '@/src/components/ui';
 import type { StoreNotice } from '@/src/hooks/use-paywall';
 
 const ICONS = {
@@ -13,7 +13,7 @@ const ICONS = {
 export function StoreNoticeCard({ kind, message }: StoreNotice): ReactElement {
   const isError = kind === 'error';
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <FadeIn>

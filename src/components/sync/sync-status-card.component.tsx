@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconBadge, ProgressBar, Text } from '@/src/components/ui';
+import { IconBadge, ProgressBar, Text, useAnnouncement } from '@/src/components/ui';
 import type { SyncProgress } from '@/src/types/sync.type';
 
 import type { SyncDescription } from './describe-sync-status';
@@ -17,11 +17,13 @@ export function SyncStatusCard({
   progress,
   children,
 }: PropsWithChildren<SyncStatusCardProps>): ReactElement {
+  useAnnouncement(title);
+
   return (
     <View className="mx-3 mt-4 gap-5 rounded-card bg-surface px-4 pb-4 pt-7">
       <View className="items-center gap-1.5 px-1">
         <IconBadge icon={icon} size="large" isDanger={hasError} />
-        <Text role="heading" aria-live="polite" variant="title" className="mt-2.5 text-center">
+        <Text role="heading" variant="title" className="mt-2.5 text-center">
           {title}
         </Text>
         <Text variant="secondary" color="muted" className="text-center">

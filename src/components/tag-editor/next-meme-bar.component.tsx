@@ -1,10 +1,9 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getTextExcerpt } from '@/src/components/meme-grid/get-meme-label';
-import { Button, Text } from '@/src/components/ui';
+import { Button, Text, WholeImage } from '@/src/components/ui';
 import { useMeme } from '@/src/hooks/use-memes';
 import { useServices } from '@/src/providers/services.provider';
 
@@ -24,13 +23,7 @@ export function NextMemeBar({ memeId, hasNext, onNext }: NextMemeBarProps): Reac
     <View className="flex-row items-center gap-3 px-4 pb-2">
       <View className="h-16 w-16 overflow-hidden rounded-tile bg-background">
         {meme && (
-          <Image
-            accessibilityLabel=""
-            source={{ uri: memeService.getImageUri(meme) }}
-            contentFit="contain"
-            cachePolicy="memory"
-            style={{ flex: 1 }}
-          />
+          <WholeImage uri={memeService.getImageUri(meme)} enforceEarlyResizing={!meme.isAnimated} />
         )}
       </View>
       <Text variant="secondary" color="muted" numberOfLines={2} className="flex-1">

@@ -2,7 +2,7 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Chip, Input, Text } from '@/src/components/ui';
+import { Chip, Input, Text, useAnnouncement } from '@/src/components/ui';
 import type { TagDraft } from '@/src/hooks/use-tag-draft';
 import type { Tag } from '@/src/types/meme.type';
 
@@ -17,6 +17,7 @@ export function TagField({ tags, draft, counter }: TagFieldProps): ReactElement 
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   const { errorMessage } = draft;
+  useAnnouncement(errorMessage);
 
   return (
     <View className="px-4 pt-1">

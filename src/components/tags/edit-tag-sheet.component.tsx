@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Dialog, Sheet, Text, TextField } from '@/src/components/ui';
+import { Button, Dialog, Sheet, SheetTextField, Text } from '@/src/components/ui';
 import { useDeleteTag } from '@/src/hooks/use-delete-tag';
 import { useErrorMessage } from '@/src/hooks/use-error-message';
 import { parseTagName } from '@/src/libs/tag-name';
@@ -57,13 +57,12 @@ export function EditTagSheet({ tag, onClosed }: EditTagSheetProps): ReactElement
         left={<Button variant="plain" label={t('common.cancel')} onPress={closeSheet} />}
       >
         <View className="gap-2 px-4 pt-1">
-          <TextField
-            autoFocus
+          <SheetTextField
             autoCapitalize="none"
             returnKeyType="done"
             icon="tag-outline"
             aria-label={t('tags.edit.name')}
-            defaultValue={tag.name}
+            initialText={tag.name}
             onChangeText={setTypedName}
             onSubmitEditing={saveName}
             errorMessage={rename.error && getErrorMessage(rename.error)}

@@ -1,9 +1,10 @@
 import { OverlayContainer } from '@gluestack-ui/core/overlay/aria';
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from './use-announcement';
 import { useIsTopLayer } from './use-is-top-layer';
 
 interface ModalLayerProps {
@@ -28,14 +29,21 @@ export function ModalLayer({
   const isTopLayer = useIsTopLayer();
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
+  useAnnouncement(ariaLabel);
+
+  // The layer avoids only a keyboard that appears after it, so a dialog closes an earlier one.
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(ariaLabel);
-  }, [ariaLabel]);
+    if (!isOpen || role === 'alertdialog') {
+      Keyboard.dismiss();
+    }
+  }, [isOpen, role]);
 
   return (
     <OverlayContainer
       role={role}
       aria-modal={isTopLayer}
+      // A plain view does not map `aria-modal` to this on iOS.
+      accessibilityViewIsModal={isTopLayer}
       aria-label={ariaLabel}
       onAccessibilityEscape={onClose}
     >
@@ -58,7 +66,7 @@ export function ModalLayer({
         {children}
       </KeyboardAvoidingView>
       {/* Blocks a second press while the exit animation runs. */}
-      {!isOpen && <View className="absolute inset-0" />}
+      {!isOpen && <View collapsable={false} className="absolute inset-0" />}
     </OverlayContainer>
   );
 }

@@ -5,6 +5,7 @@ import { useThemeColors } from '@/src/theme';
 
 import { Icon, type IconName } from './icon.component';
 import { Text } from './text.component';
+import { useAnnouncement } from './use-announcement';
 
 // `maxLength` is absent because it breaks Chinese and Japanese composition.
 interface InputProps extends Omit<TextInputProps, 'maxLength'> {
@@ -47,6 +48,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorMessage);
   const idleBorder = isFocused ? 'border-focus' : 'border-track';
   const frameClasses =
     variant === 'outlined'

@@ -32,8 +32,6 @@ export function TitleBar({ title, variant, color, left, right }: TitleBarProps):
         variant={variant}
         color={color}
         numberOfLines={1}
-        adjustsFontSizeToFit
-        minimumFontScale={0.6}
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         className="shrink grow px-1 text-center"
       >

@@ -1,6 +1,6 @@
 import { useAccessibilityInfo, useKeyboard } from '@react-native-community/hooks';
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Toast, useToastStore } from '@/src/store/toast.store';
@@ -10,6 +10,7 @@ import { FadeIn } from './fade-in.component';
 import { Icon, type IconName } from './icon.component';
 import { Pressable } from './pressable.component';
 import { Text } from './text.component';
+import { useAnnouncement } from './use-announcement';
 
 const ICONS: Record<NonNullable<Toast['kind']>, { name: IconName; color: ColorToken }> = {
   success: { name: 'check-circle', color: 'toast-accent' },
@@ -31,9 +32,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
   const hideToast = useToastStore(state => state.hideToast);
   const { screenReaderEnabled = false } = useAccessibilityInfo();
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   useEffect(() => {
     const timer = setTimeout(hideToast, getTimeoutMilliseconds(toast, screenReaderEnabled));

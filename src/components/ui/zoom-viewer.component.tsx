@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 import { IconButton } from './icon-button.component';
 import { ModalLayer } from './modal-layer.component';
 import { usePresence } from './use-presence';
+import { WholeImage } from './whole-image.component';
 
 /** Large enough to read a screenshot that is many screens tall. */
 const MAX_SCALE = 12;
@@ -26,7 +26,7 @@ function ZoomableImage({
   onClose,
 }: Omit<ZoomViewerProps, 'isOpen'>): ReactElement {
   const [container, setContainer] = useState<LayoutRectangle | null>(null);
-  const [aspectRatio, setAspectRatio] = useState(1);
+  const [aspectRatio, setAspectRatio] = useState<number | null>(null);
 
   return (
     <View className="flex-1" onLayout={event => setContainer(event.nativeEvent.layout)}>
@@ -36,18 +36,19 @@ function ZoomableImage({
           maxScale={MAX_SCALE}
           onSwipe={direction => (direction === 'up' || direction === 'down') && onClose()}
         >
-          <Image
+          <View
             accessible
-            accessibilityLabel={ariaLabel}
-            source={{ uri }}
-            contentFit="contain"
-            cachePolicy="memory"
-            allowDownscaling={false}
-            useAppleWebpCodec={false}
-            accessibilityIgnoresInvertColors
-            style={fitContainer(aspectRatio, container)}
-            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-          />
+            role="img"
+            aria-label={ariaLabel}
+            className={aspectRatio ? 'bg-track' : ''}
+            style={fitContainer(aspectRatio ?? 1, container)}
+          >
+            <WholeImage
+              uri={uri}
+              allowDownscaling={false}
+              onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+            />
+          </View>
         </ResumableZoom>
       )}
     </View>
