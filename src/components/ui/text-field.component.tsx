@@ -22,7 +22,8 @@ export function Input({ className = '', ...props }: InputProps): ReactElement {
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.muted}
       selectionColor={colors.accent}
-      className={`min-h-11 min-w-0 text-[16px] font-normal text-foreground outline-none ${className}`}
+      style={{ color: colors.foreground }}
+      className={`min-h-11 min-w-0 text-[16px] font-normal outline-none ${className}`}
       {...props}
     />
   );
