@@ -29,8 +29,13 @@ export function softDeleteRecord(record: MemeRecord, now: number): MemeRecord {
   if (record.state !== 'live') {
     return record;
   }
-  const timestamp = getNextTimestamp(record, now);
-  return { ...record, state: 'softDeleted', updatedAt: timestamp, deletedAt: timestamp };
+  // `deletedAt` starts the 30 days, so a timestamp from a device with a fast clock must not raise it.
+  return {
+    ...record,
+    state: 'softDeleted',
+    updatedAt: getNextTimestamp(record, now),
+    deletedAt: now,
+  };
 }
 
 export function restoreRecord(record: MemeRecord, now: number): MemeRecord {

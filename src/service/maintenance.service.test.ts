@@ -17,6 +17,17 @@ async function softDeleteNewMeme(services, options) {
 }
 
 describe('the purge', () => {
+  it('counts from the deletion when the meme was saved with a fast clock', async () => {
+    const services = await createTestServices();
+    const { clock } = services.platform;
+    await softDeleteNewMeme(services, { createdAt: clock.getTime() + 365 * MILLISECONDS_PER_DAY });
+    clock.advanceTime(30 * MILLISECONDS_PER_DAY);
+
+    await services.maintenanceService.purgeExpiredMemes();
+
+    expect(await listMemes(services, { type: 'deleted' })).toEqual([]);
+  });
+
   it('keeps a meme until 30 days after its deletion', async () => {
     const services = await createTestServices();
     const { purgeAt } = await softDeleteNewMeme(services);
