@@ -6,6 +6,7 @@ import { CJK_RANGES, normalizeText } from './normalize-text';
 
 const CJK_PATTERN = new RegExp(`[${CJK_RANGES}]`, 'u');
 const EDGE_PUNCTUATION_PATTERN = /^\p{P}+|\p{P}+$/gu;
+const PUNCTUATION_WORD_PATTERN = /^\p{P}+$/u;
 
 export function isQueryTooLong(query: string): boolean {
   return countCodePoints(query.trim()) > MAX_QUERY_LENGTH;
@@ -24,5 +25,7 @@ export function parseQueryWords(query: string): string[] {
     // Normalisation can produce whitespace, for example from a control character.
     .flatMap(word => splitOnWhitespace(normalizeText(word)))
     .map(word => (CJK_PATTERN.test(word) ? word.replace(EDGE_PUNCTUATION_PATTERN, '') : word));
-  return [...new Set(words)];
+  // The index has no punctuation between CJK characters, so `貓 & 狗` must not require its `&`.
+  const hasCjkWord = words.some(word => CJK_PATTERN.test(word));
+  return [...new Set(words.filter(word => !hasCjkWord || !PUNCTUATION_WORD_PATTERN.test(word)))];
 }
