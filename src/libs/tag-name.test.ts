@@ -1,4 +1,6 @@
-import { getTagNameKey, parseTagName, splitTagInput } from './tag-name';
+import fc from 'fast-check';
+
+import { cleanTagName, getTagNameKey, parseTagName, splitTagInput } from './tag-name';
 
 it.each([
   ['cats, dogs', ['cats', 'dogs']],
@@ -42,4 +44,13 @@ it.each([
 
 it('removes NUL and lone surrogates', () => {
   expect(parseTagName('a\0b\uD83Dc')).toBe('abc');
+});
+
+it('leaves a cleaned name unchanged when it is cleaned again', () => {
+  const unit = fc.constantFrom(...'#＃ a1\u3000\u200B\uFE0F\u20E3\u0301\0\t\n');
+  const property = fc.property(fc.string({ unit }), input => {
+    expect(cleanTagName(cleanTagName(input))).toBe(cleanTagName(input));
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 2000 });
 });

@@ -5,7 +5,7 @@ import { MAX_TAG_LENGTH } from './limits';
 // The joiners U+200C and U+200D are absent, because emoji sequences need them.
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 // The lookahead keeps the keycap emoji, which starts with a number sign.
-const LEADING_NUMBER_SIGNS = /^[#＃]+(?![\uFE0F\u20E3])/;
+const LEADING_NUMBER_SIGNS = /^(?:[#＃](?![\uFE0F\u20E3])\s*)+/;
 const TAG_SEPARATORS = /[,，、､\r\n]|\s(?=[#＃]\S)/;
 
 /** Returns the spelling to store. */
