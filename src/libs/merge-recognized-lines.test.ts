@@ -27,7 +27,10 @@ it('prefers a kana-rich reading to a more confident one without kana', () => {
 });
 
 it('prefers a mixed line to a more confident reading of its Latin part', () => {
-  const lines = [createLine('DEADLINE', 'en', 1, { width: 0.6 }), createLine('DEADLINE 到了', 'zh', 0.5)];
+  const lines = [
+    createLine('DEADLINE', 'en', 1, { width: 0.6 }),
+    createLine('DEADLINE 到了', 'zh', 0.5),
+  ];
 
   expect(mergeRecognizedLines(lines).value).toBe('DEADLINE 到了');
 });
@@ -72,4 +75,20 @@ it('keeps one copy of a line that occurs twice in the image', () => {
   const lines = [createLine('no', 'en', 1), createLine('no', 'en', 1, { y: 0.6 })];
 
   expect(mergeRecognizedLines(lines).value).toBe('no');
+});
+
+it('orders vertical columns from right to left', () => {
+  const column = { width: 0.1, height: 0.6 };
+  const lines = [
+    createLine('やってくる', 'ja', 0.5, { ...column, x: 0.6 }),
+    createLine('月曜日が', 'ja', 0.5, { ...column, x: 0.8 }),
+  ];
+
+  expect(mergeRecognizedLines(lines).value).toBe('月曜日が\nやってくる');
+});
+
+it('prefers a confident line to a longer garbled reading of it', () => {
+  const lines = [createLine('MONDAY AGAIN', 'en', 1), createLine('MONDAYAGAIN一', 'zh', 0.3)];
+
+  expect(mergeRecognizedLines(lines).value).toBe('MONDAY AGAIN');
 });

@@ -23,8 +23,8 @@ function countMatches(text: string, pattern: RegExp): number {
   return text.match(pattern)?.length ?? 0;
 }
 
-function getComparisonKey(line: RecognizedLine): string {
-  return (line.text.normalize('NFKC').toLowerCase().match(WORD_CHARACTERS) ?? []).join('');
+function foldText({ text }: RecognizedLine): string {
+  return text.normalize('NFKC').toLowerCase();
 }
 
 function detectLanguage(text: string): OcrLanguage {
@@ -62,12 +62,11 @@ function isCoveredBy(line: RecognizedLine, otherLines: RecognizedLine[]): boolea
 
 /** Whether `line` is part of `other`, as when the Latin recogniser reads half of a mixed line. */
 function isFragmentOf(line: RecognizedLine, other: RecognizedLine): boolean {
-  if (!isCoveredBy(line, [other])) {
-    return false;
-  }
-  const key = getComparisonKey(line);
-  const otherKey = getComparisonKey(other);
-  return otherKey.length > key.length && otherKey.includes(key);
+  return (
+    isCoveredBy(line, [other]) &&
+    countMatches(other.text, WORD_CHARACTERS) > countMatches(line.text, WORD_CHARACTERS) &&
+    foldText(other).includes(foldText(line))
+  );
 }
 
 function selectBestReadings(lines: RecognizedLine[]): RecognizedLine[] {
@@ -85,6 +84,16 @@ function selectBestReadings(lines: RecognizedLine[]): RecognizedLine[] {
   return acceptedLines;
 }
 
+function isVerticalColumn({ text, box }: RecognizedLine): boolean {
+  return text.length > 1 && detectLanguage(text) !== 'en' && box.height > 2 * box.width;
+}
+
+/** Vertical Chinese and Japanese text runs from right to left. */
+function sortRow(row: RecognizedLine[]): RecognizedLine[] {
+  const direction = row.every(isVerticalColumn) ? -1 : 1;
+  return row.sort((left, right) => direction * (left.box.x - right.box.x));
+}
+
 function sortInReadingOrder(lines: RecognizedLine[]): RecognizedLine[] {
   const rows: RecognizedLine[][] = [];
   for (const line of [...lines].sort((left, right) => left.box.y - right.box.y)) {
@@ -95,14 +104,16 @@ function sortInReadingOrder(lines: RecognizedLine[]): RecognizedLine[] {
       rows.push([line]);
     }
   }
-  return rows.flatMap(row => row.sort((left, right) => left.box.x - right.box.x));
+  return rows.flatMap(sortRow);
 }
 
 /** Combines the recognisers' output into one text, with the best reading of each line. */
 export function mergeRecognizedLines(lines: RecognizedLine[]): MergedText {
   const legibleLines = lines
     .map(line => ({ ...line, text: cleanText(line.text) }))
-    .filter(line => line.confidence >= MIN_CONFIDENCE && getComparisonKey(line) !== '');
+    .filter(
+      line => line.confidence >= MIN_CONFIDENCE && countMatches(line.text, WORD_CHARACTERS) > 0,
+    );
   const orderedLines = sortInReadingOrder(selectBestReadings(legibleLines));
   const texts = [...new Set(orderedLines.map(line => line.text))];
   return { value: texts.join('\n'), languages: [...new Set(texts.map(detectLanguage))].sort() };
