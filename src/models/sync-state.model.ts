@@ -22,7 +22,12 @@ export async function updateSyncState<Column extends keyof SyncState>(
 
 /** Discards all knowledge of the cloud. The next sync pulls every record, and pushes the rest. */
 export async function resetSyncState(transaction: SqlExecutor, accountId: string): Promise<void> {
-  // An erasure in one account must not erase the same image in another account's library.
+  // A deletion in one account must not delete the same image in another account's library.
+  await transaction.queryRows(
+    `UPDATE memes SET updatedAt = 0
+      WHERE deletedAt IS NOT NULL AND (SELECT accountId FROM syncState) != ?`,
+    [accountId],
+  );
   await transaction.queryRows(
     'DELETE FROM tombstones WHERE (SELECT accountId FROM syncState) != ?',
     [accountId],

@@ -272,6 +272,22 @@ describe('pause', () => {
     expect(await listMemes(b)).toHaveLength(2);
   });
 
+  it('soft-deletes nothing in the other account', async () => {
+    const [a, b] = await createDevices(2);
+    const bytes = await generateImage();
+    b.platform.syncStore.state.accountId = 'account-2';
+    await saveMeme(b, { bytes });
+    await a.memeService.softDeleteMemes([(await saveMeme(a, { bytes })).id]);
+    await syncDevices(a, b);
+    a.platform.syncStore.state.accountId = 'account-2';
+    await a.syncService.syncNow();
+
+    await a.syncService.confirmUpload();
+    await syncDevices(b);
+
+    expect(await listMemes(b)).toHaveLength(1);
+  });
+
   it('does not recreate deleted cloud data without permission', async () => {
     const { device } = await createSyncedDevice();
     device.platform.syncStore.deleteCloudData();
