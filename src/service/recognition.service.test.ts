@@ -1,3 +1,4 @@
+import { addRecordTags } from '@/src/libs/record-edits';
 import {
   createTestServices,
   getMeme,
@@ -78,12 +79,40 @@ it('resumes the pending memes after a restart', async () => {
   ]);
 });
 
-it('marks a meme as failed when its job times out', async () => {
+it('retries a job that timed out once, as after a suspension', async () => {
   const services = await createTestServices();
   const { id } = await saveMeme(services);
   jest.useFakeTimers();
   await startHeldQueue(services, 1);
 
+  await jest.advanceTimersByTimeAsync(60_000);
+  await releaseQueue(services);
+
+  expect((await getMeme(services, id)).ocrStatus).toBe('done');
+});
+
+it('keeps a Re-run that overlaps a tag edit', async () => {
+  const services = await createTestServices();
+  const { id } = await saveMeme(services, { text: 'earlier' });
+  let rerun;
+
+  await services.recordWriter.editMemes([id], (record, now) => {
+    rerun = services.recognitionService.rerunRecognition(id);
+    return addRecordTags(record, [{ name: 'cats', curatedLanguages: [] }], now);
+  });
+  await rerun;
+
+  expect((await getMeme(services, id)).ocrStatus).toBe('pending');
+});
+
+it('marks a meme as failed when its job times out twice', async () => {
+  const services = await createTestServices();
+  const { id } = await saveMeme(services);
+  jest.useFakeTimers();
+  await startHeldQueue(services, 1);
+
+  await jest.advanceTimersByTimeAsync(60_000);
+  await waitUntil(() => services.platform.ocrService.state.callCount === 2);
   await jest.advanceTimersByTimeAsync(60_000);
   await services.jobs.waitUntilIdle();
 

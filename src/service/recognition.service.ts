@@ -1,4 +1,4 @@
-import { AppError } from '@/src/libs/app-error';
+import { AppError, getErrorCode } from '@/src/libs/app-error';
 import { processInBatches } from '@/src/libs/batches';
 import { cleanText, countCodePoints } from '@/src/libs/clean-text';
 import { MAX_TEXT_LENGTH } from '@/src/libs/limits';
@@ -37,13 +37,16 @@ export function createRecognitionService({
   recordWriter,
 }: ServiceContext): RecognitionService {
   const activeMemeIds = new Set<string>();
+  const timedOutMemeIds = new Set<string>();
 
   async function changeStatus(
     memeIds: string[],
     expectedStatuses: OcrStatus[],
     newStatus: OcrStatus,
   ): Promise<void> {
-    await updateOcrStatus(database, memeIds, expectedStatuses, newStatus);
+    await recordWriter.runTransaction(transaction =>
+      updateOcrStatus(transaction, memeIds, expectedStatuses, newStatus),
+    );
     events.emit('libraryChanged', { memeIds, aspects: ['text'] });
   }
 
@@ -72,7 +75,12 @@ export function createRecognitionService({
       await recognizeMeme(meme);
     } catch (error) {
       platform.system.logError(error);
-      await changeStatus([meme.id], ['pending'], 'failed');
+      // The timer also runs while iOS suspends the app, so a first timeout leaves the meme queued.
+      if (getErrorCode(error) === 'recognitionTimeout' && !timedOutMemeIds.has(meme.id)) {
+        timedOutMemeIds.add(meme.id);
+      } else {
+        await changeStatus([meme.id], ['pending'], 'failed');
+      }
     } finally {
       activeMemeIds.delete(meme.id);
     }

@@ -32,6 +32,8 @@ export interface RecordWriter {
     buildUpdates: (storedRecords: StoredRecords) => Promise<RecordUpdate[]> | RecordUpdate[],
     finalStep?: TransactionStep,
   ): Promise<RecordTransition[]>;
+  /** For a direct write to a column that a concurrent record update would otherwise write back. */
+  runTransaction(step: TransactionStep): Promise<void>;
   /** Deletes those of the library files that no row refers to. */
   deleteUnreferencedFiles(filePaths: string[]): Promise<void>;
 }
@@ -121,6 +123,7 @@ export function createRecordWriter({
         const storedRecords = await readStoredRecords(database, contentHashes);
         return applyUpdates(storedRecords, await buildUpdates(storedRecords), finalStep);
       }),
+    runTransaction: step => mutex.runExclusive(() => database.runTransaction(step)),
     deleteUnreferencedFiles: filePaths =>
       mutex.runExclusive(() => deleteUnreferencedFiles(filePaths)),
   };

@@ -19,12 +19,7 @@ interface RunOptions {
 
 /** Binds the library to `accountId`, and queues every record for a push. */
 export async function resetCloudLink(context: ServiceContext, accountId: string): Promise<void> {
-  // The writer's mutex keeps a concurrent edit from writing back the `remoteVersion` that it read.
-  await context.recordWriter.updateRecords(
-    [],
-    () => [],
-    transaction => resetSyncState(transaction, accountId),
-  );
+  await context.recordWriter.runTransaction(transaction => resetSyncState(transaction, accountId));
 }
 
 async function pullWithValidCursor(session: SyncSession, accountId: string): Promise<void> {
