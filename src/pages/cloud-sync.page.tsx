@@ -25,6 +25,7 @@ export function CloudSyncPage(): ReactElement {
       >
         <SyncActions phase={activity.phase} />
       </SyncStatusCard>
+      <SkippedRecordsSection skippedCounts={skippedCounts} />
       <SettingsSection footnote={t('sync.footnote')}>
         <SettingsRow
           icon="cloud-outline"
@@ -37,7 +38,6 @@ export function CloudSyncPage(): ReactElement {
           value={lastSyncedText ?? t('sync.never')}
         />
       </SettingsSection>
-      <SkippedRecordsSection skippedCounts={skippedCounts} />
     </SettingsScreen>
   );
 }

@@ -14,6 +14,10 @@ export function SyncActions({ phase }: Pick<SyncActivity, 'phase'>): ReactElemen
   const syncNow = useMutation({ mutationFn: syncService.syncNow });
   const confirmUpload = useMutation({ mutationFn: syncService.confirmUpload });
 
+  if (phase === 'off') {
+    return <Button label={t('sync.off.turnOn')} onPress={() => setSyncEnabled(true)} />;
+  }
+
   if (phase === 'paused') {
     return (
       <>
@@ -37,7 +41,6 @@ export function SyncActions({ phase }: Pick<SyncActivity, 'phase'>): ReactElemen
       label={t('sync.syncNow')}
       icon="sync"
       isLoading={phase === 'syncing' || syncNow.isPending}
-      isDisabled={phase === 'off'}
       onPress={() => syncNow.mutate()}
     />
   );

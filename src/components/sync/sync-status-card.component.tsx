@@ -26,7 +26,7 @@ export function SyncStatusCard({
         <Text role="heading" variant="title" className="mt-2.5 text-center">
           {title}
         </Text>
-        <Text variant="secondary" color="muted" className="text-center">
+        <Text variant="secondary" color="muted" className="max-w-[300px] text-center">
           {message}
         </Text>
       </View>

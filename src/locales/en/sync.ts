@@ -4,11 +4,12 @@ export const sync = {
   lastSynced: 'Last synced',
   never: 'Never',
   footnote:
-    'Memes, tags and text sync through your own private cloud storage. Nobody else can see them, not even Quipbox.',
+    'Memes, tags and text sync through your own private cloud storage. The makers of Quipbox can’t see them.',
   off: {
     title: 'Sync is off',
     message: 'Your memes stay on this iPhone. Turn sync on to have them on all your devices.',
     summary: 'Off',
+    turnOn: 'Turn on sync',
   },
   waiting: {
     title: 'Not synced yet',
@@ -16,11 +17,11 @@ export const sync = {
   },
   upToDate: {
     title: 'Up to date',
-    message: 'Your memes are on all your devices.',
+    message: 'Your library is safe in your cloud storage.',
     summary: 'Last synced {{time}}',
   },
   partial: {
-    title: 'Almost everything is synced',
+    title: 'Partly synced',
     summary_one: '{{count, number}} meme couldn’t sync',
     summary_other: '{{count, number}} memes couldn’t sync',
   },

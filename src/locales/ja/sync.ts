@@ -6,11 +6,12 @@ export const sync: Translation<'sync'> = {
   lastSynced: '前回の同期',
   never: 'なし',
   footnote:
-    'ミーム、タグ、テキストはあなた専用のクラウドストレージで同期されます。Quipboxの開発者を含め、ほかの人が見ることはできません。',
+    'ミーム、タグ、テキストはあなた専用のクラウドストレージで同期されます。Quipboxの開発者が見ることはできません。',
   off: {
     title: '同期はオフです',
     message: 'ミームはこのiPhoneに保存されています。オンにすると、ほかのデバイスでも使えます。',
     summary: 'オフ',
+    turnOn: '同期をオンにする',
   },
   waiting: {
     title: 'まだ同期していません',
@@ -18,7 +19,7 @@ export const sync: Translation<'sync'> = {
   },
   upToDate: {
     title: '最新の状態です',
-    message: 'どのデバイスでも同じミームを使えます。',
+    message: 'ライブラリはクラウドに保存されています。',
     summary: '前回の同期：{{time}}',
   },
   partial: {

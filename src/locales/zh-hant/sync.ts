@@ -5,11 +5,12 @@ export const sync: Translation<'sync'> = {
   syncNow: '立即同步',
   lastSynced: '上次同步',
   never: '尚未同步',
-  footnote: '梗圖、標籤和文字會透過你的私人雲端儲存空間同步。其他人都看不到，Quipbox 也不例外。',
+  footnote: '梗圖、標籤和文字會透過你的私人雲端儲存空間同步，Quipbox 的開發者無法查看。',
   off: {
     title: '同步已關閉',
     message: '梗圖會保留在這部 iPhone 上。開啟同步後，就能在你的所有裝置上使用。',
     summary: '已關閉',
+    turnOn: '開啟同步',
   },
   waiting: {
     title: '尚未同步',
@@ -17,11 +18,11 @@ export const sync: Translation<'sync'> = {
   },
   upToDate: {
     title: '已是最新狀態',
-    message: '你的所有裝置都能使用這些梗圖。',
+    message: '圖庫已存放在你的雲端儲存空間。',
     summary: '上次同步：{{time}}',
   },
   partial: {
-    title: '大部分已同步',
+    title: '僅部分同步',
     summary_other: '{{count, number}} 張梗圖無法同步',
   },
   syncing: {

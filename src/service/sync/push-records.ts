@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '@/src/libs/batches';
 import { updateCloudFiles } from '@/src/models/cloud-file.model';
 import {
   selectPendingPushCount,
@@ -113,6 +114,9 @@ export async function pushRecords(session: SyncSession): Promise<PushResult> {
       total.conflictCount += result.conflictCount;
       total.unavailableFileCount += result.unavailableFileCount;
       completedCount += entries.length;
+      if (entries.length === BATCH_SIZE) {
+        await yieldToEventLoop();
+      }
       entries = await selectPushQueuePage(database, queue, entries.at(-1), BATCH_SIZE);
     }
   }

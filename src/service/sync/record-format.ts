@@ -4,7 +4,7 @@ import type { RemoteRecord } from '@/src/types/platform';
 import type { MemeRecord } from '@/src/types/record.type';
 
 /** Increment it for any change to the fields or their rules: see docs/sync.md. */
-export const RECORD_FORMAT_VERSION = 1;
+const RECORD_FORMAT_VERSION = 1;
 
 export type ParsedRecord =
   | { outcome: 'valid'; record: MemeRecord }
