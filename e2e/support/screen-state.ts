@@ -29,7 +29,10 @@ async function waitForPaint(page: Page): Promise<void> {
   await page.waitForFunction(
     () =>
       [...document.images].every(
-        image => image.complete || image.getBoundingClientRect().top > innerHeight,
+        image =>
+          image.complete ||
+          !image.checkVisibility() ||
+          image.getBoundingClientRect().top > innerHeight,
       ) &&
       document
         .getAnimations()
