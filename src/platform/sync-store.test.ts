@@ -94,6 +94,22 @@ it('halves a request until it is within the limit', async () => {
   expect(results.map(result => result.contentHash)).toEqual([...'abcde']);
 });
 
+it('retries only the records that report the limit, in halves', async () => {
+  const savedHashes = [];
+  cloudModule.saveRecords.mockImplementation(async (_containerId, [firstWrite, ...otherWrites]) => {
+    savedHashes.push(firstWrite.contentHash);
+    const failures = otherWrites.map(write => [write.contentHash, createFailure(27)]);
+    return {
+      outcomes: { [firstWrite.contentHash]: { version: 'v2' }, ...Object.fromEntries(failures) },
+    };
+  });
+
+  const results = await syncStore.pushChanges([...'abcde'].map(name => createWrite(name)));
+
+  expect(results.map(result => result.outcome)).toEqual(Array(5).fill('saved'));
+  expect(savedHashes).toEqual([...'abcde']);
+});
+
 it('rejects when a single write exceeds the request limit', async () => {
   cloudModule.saveRecords.mockResolvedValue(createFailure(27));
 

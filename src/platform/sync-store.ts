@@ -3,6 +3,8 @@ import type { RecordWrite, SyncStore, WriteResult } from '@/src/types/platform';
 
 import { CLOUD_KIT_CODES, convertCloudFailure } from './cloud-error';
 
+type Outcomes = Record<string, CloudResult<{ version: string }>>;
+
 /** `unknownItem` means that the record which a write expects no longer exists. */
 const CONFLICT_CODES = [CLOUD_KIT_CODES.serverRecordChanged, CLOUD_KIT_CODES.unknownItem];
 
@@ -26,17 +28,30 @@ function convertWrite({ contentHash, json, expectedVersion, file }: RecordWrite)
 }
 
 export function createSyncStore(containerId: string): SyncStore {
-  async function pushChanges(writes: RecordWrite[]): Promise<WriteResult[]> {
+  /**
+   * Returns each write's outcome by content hash. The request limits can change, so Apple advises
+   * halving on `limitExceeded`, which CloudKit reports for the request or for each record.
+   */
+  async function saveWrites(writes: RecordWrite[]): Promise<Outcomes> {
     const result = await cloudModule.saveRecords(containerId, writes.map(convertWrite));
+    const canSplit = writes.length > 1;
+    const isRequestRefused = canSplit && hasFailureCode(result, CLOUD_KIT_CODES.limitExceeded);
+    const outcomes: Outcomes = isRequestRefused ? {} : unwrapResult(result).outcomes;
+    if (!canSplit) return outcomes;
 
-    // The request limits can change, so Apple advises halving a refused request.
-    if (hasFailureCode(result, CLOUD_KIT_CODES.limitExceeded) && writes.length > 1) {
-      const middle = Math.ceil(writes.length / 2);
-      const firstResults = await pushChanges(writes.slice(0, middle));
-      return [...firstResults, ...(await pushChanges(writes.slice(middle)))];
+    const refusedWrites = writes.filter(
+      ({ contentHash }) =>
+        isRequestRefused || hasFailureCode(outcomes[contentHash], CLOUD_KIT_CODES.limitExceeded),
+    );
+    const middle = Math.ceil(refusedWrites.length / 2);
+    for (const half of [refusedWrites.slice(0, middle), refusedWrites.slice(middle)]) {
+      if (half.length > 0) Object.assign(outcomes, await saveWrites(half));
     }
+    return outcomes;
+  }
 
-    const { outcomes } = unwrapResult(result);
+  async function pushChanges(writes: RecordWrite[]): Promise<WriteResult[]> {
+    const outcomes = await saveWrites(writes);
     return writes.map(({ contentHash }) => {
       const outcome = outcomes[contentHash];
       return CONFLICT_CODES.some(code => hasFailureCode(outcome, code))
