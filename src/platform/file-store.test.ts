@@ -9,7 +9,7 @@ import { createRejection } from '@/test/support/native/rejection';
 import { createFileStore } from './file-store';
 
 jest.mock('@/modules/quipbox-files', () => ({
-  filesModule: { writeText: jest.fn(), downloadFile: jest.fn() },
+  filesModule: { writeText: jest.fn(), getAvailableByteCount: jest.fn(), downloadFile: jest.fn() },
 }));
 
 const fileStore = createFileStore('/app-group');
@@ -82,6 +82,12 @@ it('rejects a write with diskFull on a full volume', async () => {
   filesModule.writeText.mockRejectedValueOnce(createRejection('NSCocoaErrorDomain:640'));
 
   await expect(fileStore.writeText(path, 'text')).rejects.toMatchObject({ code: 'diskFull' });
+});
+
+it('counts purgeable space as free', async () => {
+  filesModule.getAvailableByteCount.mockResolvedValueOnce(2e10);
+
+  expect(await fileStore.getFreeByteCount()).toBe(2e10);
 });
 
 it('passes the download timeout in seconds', async () => {

@@ -41,7 +41,7 @@ export function createFileStore(appGroupPath: string): FileStore {
     getFileUri: convertPathToUri,
     pathExists: path => mapFileErrors(fs.exists(path)),
     getByteCount: async path => (await mapFileErrors(fs.stat(path))).size,
-    getFreeByteCount: async () => (await mapFileErrors(fs.getFSInfo())).freeSpace,
+    getFreeByteCount: () => mapFileErrors(filesModule.getAvailableByteCount()),
     readBytes: async (path, maxByteCount) =>
       decodeBase64(await mapFileErrors(fs.read(path, maxByteCount, 0, 'base64'))),
     readText: path => mapFileErrors(fs.readFile(path, 'utf8')),
