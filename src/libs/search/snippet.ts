@@ -4,12 +4,12 @@ import type { Snippet, TextRange } from '@/src/types/search.type';
 import { findSourceRanges } from './offset-map';
 import { listTagMatchOffsets } from './tag-matching';
 
-// A tile shows about twelve characters, so a snippet starts close to its match.
+// A tile shows about twelve Latin or five CJK characters, so a snippet starts close to its match.
 const MAX_LEADING_LENGTH = 6;
 const MAX_TRAILING_LENGTH = 40;
 /** The part of the matched word that precedes the match, when it is short. */
 const LEADING_PATTERN = new RegExp(
-  `(?<=^|[\\s\\p{P}])[\\p{L}\\p{N}'’]{0,${MAX_LEADING_LENGTH}}$`,
+  `(?<=^|[\\s\\p{P}])(?:[a-zß-ɏ0-9'’]{0,${MAX_LEADING_LENGTH}}|\\p{L}{1,2})$`,
   'u',
 );
 /** The rest of the line, cut after a whole word where the line is long. */

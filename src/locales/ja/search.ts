@@ -5,7 +5,7 @@ export const search: Translation<'search'> = {
   clearField: '検索欄を消去',
   firstUse: {
     title: '送りたい一枚がすぐ見つかる',
-    message: 'タグや画像内の文字で探せます。日本語・英語・中国語に対応しています。',
+    message: 'タグや画像内の文字で探せます。\n日本語・英語・中国語に対応しています。',
   },
   recentlySent: '最近送ったミーム',
   recent: {
