@@ -1,5 +1,5 @@
-import { expect, generateImage, type Preview, readFixture, test } from './support';
-import { holdSheetOpen, shareFromAnotherApp } from './support/share-extension';
+import { expect, generateImage, hashBytes, type Preview, readFixture, test } from './support';
+import { holdSheetOpen, shareFromAnotherApp, waitForPublication } from './support/share-extension';
 
 function getSheet({ page }: Preview) {
   return page.getByRole('dialog', { name: 'Save to Quipbox' });
@@ -23,7 +23,10 @@ test('acceptance 7: the share extension saves an image once and rejects its dupl
   await preview.openApp();
 
   await shareFromAnotherApp(preview, [bytes]);
-  await saveAndExpect(preview, 'Saved');
+  await Promise.all([
+    waitForPublication(preview, hashBytes(bytes)),
+    saveAndExpect(preview, 'Saved'),
+  ]);
   await expect(page.getByTestId('tile')).toHaveCount(1);
 
   await shareFromAnotherApp(preview, [bytes]);
@@ -39,7 +42,7 @@ test('offers the most-used tags, and saves the chosen and the typed ones', async
   preview,
 }) => {
   await preview.seedMemes([{ tags: ['cats'] }]);
-  await Promise.all([page.waitForResponse('**/fileStore.writeText'), preview.openApp()]);
+  await Promise.all([waitForPublication(preview, 'cats'), preview.openApp()]);
   await shareFromAnotherApp(preview, [readFixture('monday.png')]);
 
   await getSheet(preview).getByRole('button', { name: 'cats' }).click();

@@ -1,7 +1,7 @@
 import type { Language } from '@/src/types/language.type';
 
 import { defineScreenState, type Preview } from '../support';
-import { holdSheetOpen, shareFromAnotherApp } from '../support/share-extension';
+import { holdSheetOpen, shareFromAnotherApp, waitForPublication } from '../support/share-extension';
 
 const LIBRARY_MEME_COUNT = 6;
 const NOT_AN_IMAGE = Buffer.from('text');
@@ -9,14 +9,8 @@ const NOT_AN_IMAGE = Buffer.from('text');
 /** Opens the app and returns sample images. The first `LIBRARY_MEME_COUNT` are in its library. */
 async function openLibrary(preview: Preview, language: Language): Promise<Buffer[]> {
   const samples = await preview.controls.listSampleMemes(LIBRARY_MEME_COUNT + 5, language);
-  await preview.seedMemes(samples.slice(0, LIBRARY_MEME_COUNT));
-  await Promise.all([
-    preview.page.waitForResponse(
-      response =>
-        /writeText$/.test(response.url()) && /f\.txt/.test(response.request().postData() ?? ''),
-    ),
-    preview.openApp(),
-  ]);
+  const [firstMeme] = await preview.seedMemes(samples.slice(0, LIBRARY_MEME_COUNT));
+  await Promise.all([waitForPublication(preview, firstMeme.contentHash), preview.openApp()]);
   return samples.map(sample => Buffer.from(sample.imageBase64 ?? '', 'base64'));
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { generateImage } from '@/test/support/images';
 import { shareImage } from '@/test/support/inbox';
@@ -11,6 +11,7 @@ it('says what arrived, and names the cause of a failure', async () => {
   await shareImage(services.platform, new Uint8Array());
 
   await renderApp(services);
+  await act(services.jobs.waitUntilIdle);
 
   expect(
     await screen.findByText('Added 1 shared meme 1 shared image wasn’t added. The file is empty.'),
