@@ -7,6 +7,8 @@ import type { MemeSource } from './types';
 
 const SAMPLE_WIDTH = 360;
 const MARK_WIDTH = 360;
+/** The About page draws the icon 84 points wide, at up to 3 pixels a point. */
+const ICON_THUMBNAIL_WIDTH = 252;
 
 /** The memes that the app bundles for the empty Library and the Paywall. */
 const SAMPLE_IDS = {
@@ -18,10 +20,14 @@ const SAMPLE_IDS = {
   cat: 'c_0069',
 };
 
+export async function writeAppIcon(outputFile: URL): Promise<void> {
+  // The App Store rejects an icon that has an alpha channel.
+  await writeFile(outputFile, await rasterizeDrawing(APP_ICON).removeAlpha().png().toBuffer());
+}
+
 export async function writeAppImages(memes: MemeSource[], outputDirectory: URL): Promise<void> {
   await mkdir(outputDirectory, { recursive: true });
-  // The App Store rejects an icon that has an alpha channel.
-  const icon = await rasterizeDrawing(APP_ICON).removeAlpha().png().toBuffer();
+  const icon = await rasterizeDrawing(APP_ICON, ICON_THUMBNAIL_WIDTH).png().toBuffer();
   await writeFile(new URL('app-icon.png', outputDirectory), icon);
   const mark = await rasterizeDrawing(APP_MARK, MARK_WIDTH).png().toBuffer();
   await writeFile(new URL('app-mark.png', outputDirectory), mark);
