@@ -1,3 +1,4 @@
+import catalogUrl from '@/ios/ShareExtension/Localizable.xcstrings';
 import type { Language } from '@/src/types/language.type';
 
 interface StringCatalog {
@@ -8,7 +9,7 @@ export type GetText = (key: string, ...values: (string | number)[]) => string;
 
 /** Reads the extension's own string catalog, and fills in its format specifiers. */
 export async function loadStrings(language: Language): Promise<GetText> {
-  const response = await fetch(require('../../ios/ShareExtension/Localizable.xcstrings'));
+  const response = await fetch(catalogUrl);
   const { strings }: StringCatalog = await response.json();
 
   return (key, ...values) =>
