@@ -5,7 +5,7 @@ import type { InboxReport } from '@/src/types/inbox.type';
 
 import { importEntry } from './inbox/import-entry';
 import { startInboxPublisher } from './inbox/inbox-publisher';
-import type { SaveService } from './save.service';
+import type { SaveRequest, SaveResult, SaveService } from './save.service';
 import type { ServiceContext } from './service-context';
 import type { SettingsService } from './settings.service';
 
@@ -29,10 +29,18 @@ export function createInboxService(
   // A kept entry fails again on each foreground, but is reported once per launch.
   const reportedFailures = new Set<string>();
   let report: InboxReport = { importedCount: 0, failureCodes: [] };
+  let requestPublication: (() => Promise<void>) | undefined;
+
+  /** The entry stays until its hash is published, so the extension always finds one of the two. */
+  async function saveImage(request: SaveRequest): Promise<SaveResult> {
+    const result = await saveService.saveImage(request);
+    await requestPublication?.();
+    return result;
+  }
 
   async function importAndReport(entryName: string): Promise<void> {
     try {
-      if ((await importEntry(context, saveService, entryName)) === 'imported') {
+      if ((await importEntry(context, { saveImage }, entryName)) === 'imported') {
         report.importedCount += 1;
       }
     } catch (error) {
@@ -62,7 +70,7 @@ export function createInboxService(
     startInbox() {
       events.on('foregrounded', importEntries);
       void importEntries();
-      startInboxPublisher(context, settingsService);
+      requestPublication = startInboxPublisher(context, settingsService);
     },
     importEntries,
     consumeReport() {

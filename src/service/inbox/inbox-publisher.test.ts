@@ -1,8 +1,9 @@
 import { createInboxWriter } from '@/dev/share-extension/inbox-writer';
+import { yieldToEventLoop } from '@/src/libs/batches';
 import { getShardPath } from '@/src/libs/inbox-format';
 import { convertToTombstone } from '@/src/libs/record-edits';
-import { generateImage } from '@/test/support/images';
-import { shareImage } from '@/test/support/inbox';
+import { generateImage, hashBytes } from '@/test/support/images';
+import { listInboxEntries, shareImage } from '@/test/support/inbox';
 import { createTestServices, saveMeme } from '@/test/support/test-services';
 
 async function startInbox(services) {
@@ -68,6 +69,26 @@ it('publishes on the next foreground what a failed write left out', async () => 
   services.events.emit('foregrounded');
 
   expect(await shareWhenIdle(services, bytes)).toBe('duplicate');
+});
+
+it('keeps an imported entry until its hash is published', async () => {
+  const services = await createTestServices();
+  const { platform } = services;
+  const bytes = await generateImage();
+  await shareImage(platform, bytes);
+  const { writeText } = platform.fileStore;
+  let entryCount;
+  platform.fileStore.writeText = async (path, text) => {
+    if (text === hashBytes(bytes)) {
+      await yieldToEventLoop();
+      entryCount ??= listInboxEntries(platform).length;
+    }
+    return writeText(path, text);
+  };
+
+  await startInbox(services);
+
+  expect(entryCount).toBe(1);
 });
 
 it('publishes the most-used tags first', async () => {

@@ -8,11 +8,14 @@ import type { InboxSummary } from '@/src/types/inbox.type';
 
 const PUBLISHED_TAG_COUNT = 12;
 
-/** Keeps the share extension's copy of the live hashes, the top tags and the language current. */
+/**
+ * Keeps the share extension's copy of the live hashes, the top tags and the language current.
+ * Returns a function that resolves when the changes so far have been published.
+ */
 export function startInboxPublisher(
   { platform: { fileStore, system }, database, events, jobs }: ServiceContext,
   settingsService: SettingsService,
-): void {
+): () => Promise<void> {
   const { appGroup } = fileStore.directories;
   const changedMemeIds = new Set<string>();
   // The previous run can have ended between a commit and its publication.
@@ -68,4 +71,5 @@ export function startInboxPublisher(
   // Retries whatever a failed run left stale.
   events.on('foregrounded', requestPublication);
   void requestPublication();
+  return requestPublication;
 }
