@@ -22,7 +22,7 @@ it('opens the Library in the system language', async () => {
 
   render(<App platform={platform} />);
 
-  expect(await screen.findByRole('tab', { name: '圖庫' })).toBeSelected();
+  expect(await screen.findByTestId('tab-Library')).toHaveAccessibleName('圖庫');
 });
 
 it('applies a change of the language setting at once', async () => {
@@ -41,7 +41,7 @@ it('reports an unreadable database, and opens it on Retry once it is readable', 
 
   await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
-  expect(await screen.findByRole('tab', { name: 'Library' })).toBeOnTheScreen();
+  expect(await screen.findByTestId('tab-Library')).toBeOnTheScreen();
 });
 
 it('asks for an update when the database is newer than the app', async () => {

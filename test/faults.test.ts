@@ -1,6 +1,6 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 
-import { MILLISECONDS_PER_DAY } from '@/src/libs/retention';
+import { DAY_MILLISECONDS } from '@/src/libs/time';
 import { createServices } from '@/src/service/create-services';
 
 import { searchByBruteForce } from './support/brute-force-search';
@@ -95,7 +95,7 @@ describe.each(FAULT_MODES)('when %s', mode => {
         await saveTaggedMeme(services),
       ];
       await services.memeService.softDeleteMemes([expiredMeme.id]);
-      platform.clock.advanceTime(31 * MILLISECONDS_PER_DAY);
+      platform.clock.advanceTime(31 * DAY_MILLISECONDS);
 
       await runWithFault(services.maintenanceService.purgeExpiredMemes);
 

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 
 import { controls } from '@/dev/browser/device';
 import { DEFAULT_FREE_BYTE_COUNT } from '@/dev/stand-ins/volume';
+import { DAY_MILLISECONDS } from '@/src/libs/time';
 
 import { Actions, Choice, DELAY_OPTIONS, Section, Toggle } from './fields';
 import type { PanelDevice } from './use-device';
-
-const DAY_MILLISECONDS = 24 * 60 * 60 * 1000;
 
 export function DeviceSection(device: PanelDevice): ReactElement {
   const { state, updateState, triggerForeground, restartApp } = device;

@@ -1,9 +1,9 @@
 import { AppError } from '@/src/libs/app-error';
+import { DAY_MILLISECONDS } from '@/src/libs/time';
 import type { BillingService, Clock, PurchaseOutcome } from '@/src/types/platform';
 
 import { simulateDelay } from './delay';
 
-const DAY_MILLISECONDS = 24 * 60 * 60 * 1000;
 const TRIAL_DAY_COUNT = 7;
 const PERIOD_DAY_COUNT = 30;
 

@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { MILLISECONDS_PER_DAY } from '@/src/libs/retention';
+import { DAY_MILLISECONDS } from '@/src/libs/time';
 
 import { defineScreenState, expect, getButton, openSettingsRow, type Preview } from '../support';
 
 async function openFilledPage(page: Page, preview: Preview, t: TFunction): Promise<void> {
   await preview.seedSampleMemes(8, Array(8).fill({ isDeleted: true }));
-  await preview.controls.advanceClock(3.5 * MILLISECONDS_PER_DAY);
+  await preview.controls.advanceClock(3.5 * DAY_MILLISECONDS);
   await preview.openApp();
   await openSettingsRow(page, t, t('deleted.title'));
   await expect(page.getByRole('checkbox').first()).toBeVisible();

@@ -1,20 +1,11 @@
-import { useCallback, useSyncExternalStore } from 'react';
-
 import { useServices } from '@/src/providers/services.provider';
 import type { SyncStatus } from '@/src/types/sync.type';
 
+import { useServiceState } from './use-service-state';
 import { useToast } from './use-toast';
 
 export function useSyncStatus(): SyncStatus {
-  const { events, syncService } = useServices();
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      events.on('syncStatusChanged', listener);
-      return () => events.off('syncStatusChanged', listener);
-    },
-    [events],
-  );
-  return useSyncExternalStore(subscribe, syncService.getStatus);
+  return useServiceState('syncStatusChanged', useServices().syncService.getStatus);
 }
 
 export function useSetSyncEnabled(): (syncEnabled: boolean) => void {

@@ -1,8 +1,8 @@
 import type { Entitlement } from '@/src/types/platform';
 
-import { MILLISECONDS_PER_DAY } from './retention';
+import { DAY_MILLISECONDS } from './time';
 
-const OFFLINE_GRACE_MILLISECONDS = 7 * MILLISECONDS_PER_DAY;
+const OFFLINE_GRACE_MILLISECONDS = 7 * DAY_MILLISECONDS;
 
 /** Offline, a renewal cannot be seen, so `entitlement` holds until 7 days past `expiresAt`. */
 export function applyOfflineGrace(entitlement: Entitlement, now: number): Entitlement {

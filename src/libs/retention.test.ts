@@ -1,4 +1,5 @@
-import { getRemainingDayCount, MILLISECONDS_PER_DAY } from './retention';
+import { getRemainingDayCount } from './retention';
+import { DAY_MILLISECONDS } from './time';
 
 it.each([
   [-5, 30],
@@ -7,5 +8,5 @@ it.each([
   [29.9, 1],
   [45, 0],
 ])('after %d days, reports %d days left', (elapsedDayCount, expected) => {
-  expect(getRemainingDayCount(0, elapsedDayCount * MILLISECONDS_PER_DAY)).toBe(expected);
+  expect(getRemainingDayCount(0, elapsedDayCount * DAY_MILLISECONDS)).toBe(expected);
 });

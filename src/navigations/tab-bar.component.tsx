@@ -1,11 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { BarItem, BottomBar } from '@/src/components/ui';
 import { useSelectionStore } from '@/src/store/selection.store';
 
 import type { TabParamList } from './navigation.type';
+
+/** iOS has no trait for the `tab` role, so VoiceOver would not announce a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS = {
   Library: {
@@ -47,7 +51,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement |
         return (
           <BarItem
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
+            testID={`tab-${route.name}`}
             label={t(labelKey)}
             icon={isSelected ? selectedIcon : icon}
             color={isSelected ? 'accent' : 'muted'}

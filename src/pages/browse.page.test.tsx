@@ -21,7 +21,7 @@ const RECORDS = [
 
 async function openBrowse(services) {
   const { user } = await renderApp(services);
-  await user.press(screen.getByRole('tab', { name: 'Browse' }));
+  await user.press(screen.getByTestId('tab-Browse'));
   const pressButton = async query => user.press(await screen.findByRole('button', query));
   return { user, pressButton };
 }
@@ -99,8 +99,8 @@ describe('loading', () => {
   it('does not request a fresh catalog again when the tab reopens', async () => {
     const { server, user } = await renderBrowse();
 
-    await user.press(screen.getByRole('tab', { name: 'Library' }));
-    await user.press(screen.getByRole('tab', { name: 'Browse' }));
+    await user.press(screen.getByTestId('tab-Library'));
+    await user.press(screen.getByTestId('tab-Browse'));
 
     expect(screen.getByRole('button', { name: 'Check for new memes' })).toBeEnabled();
     expect(server.requests).toHaveLength(1);

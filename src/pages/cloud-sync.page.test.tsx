@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@/test/support/render-app';
+import { findButton } from '@/test/support/screens';
 import {
   interceptNextCall,
   listCloudRecords,
@@ -9,7 +10,6 @@ import {
 } from '@/test/support/sync-devices';
 import { createTestServices, saveMeme } from '@/test/support/test-services';
 
-const findButton = name => screen.findByRole('button', { name });
 const findHeading = name => screen.findByRole('heading', { name });
 
 /** Opens Settings on a library that has synced once. `arrange` runs before the launch. */
@@ -20,7 +20,7 @@ async function openSettings(arrange = () => {}) {
   const cloud = services.platform.syncStore.state;
   await arrange({ services, cloud });
   const { user } = await renderApp(services);
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await user.press(screen.getByTestId('tab-Settings'));
   return { services, cloud, user };
 }
 

@@ -2,20 +2,8 @@ import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { readFixture } from '@/test/support/images';
 import { renderApp } from '@/test/support/render-app';
+import { getButton, renderLibrary } from '@/test/support/screens';
 import { createTestServices, saveMeme, saveMemes } from '@/test/support/test-services';
-
-async function renderLibrary(...memeOptions) {
-  const services = await createTestServices();
-  const memes = [];
-  for (const options of memeOptions) {
-    memes.push(await saveMeme(services, options));
-  }
-  const { user } = await renderApp(services);
-  await screen.findAllByTestId('tile');
-  return { services, memes, user };
-}
-
-const getButton = name => screen.getByRole('button', { name });
 
 function expectTiles(labels) {
   return waitFor(() =>
@@ -129,7 +117,7 @@ describe('multi-select', () => {
 
     expect(screen.getByRole('heading', { name: '1 selected' })).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'a' })).toBeChecked();
-    expect(screen.queryAllByRole('tab')).toEqual([]);
+    expect(screen.queryAllByTestId(/^tab-/)).toEqual([]);
     expect(services.platform.system.haptics).toEqual(['selection']);
   });
 
@@ -171,7 +159,7 @@ describe('multi-select', () => {
 
     await user.press(getButton('Share'));
 
-    await screen.findAllByRole('tab');
+    await screen.findAllByTestId(/^tab-/);
     expect(services.platform.shareSheet.shares.map(files => files.length)).toEqual([2]);
   });
 

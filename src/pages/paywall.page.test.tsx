@@ -6,7 +6,7 @@ async function openPaywall(billingState = {}) {
   const { services, user } = await renderApp();
   const { billingService } = services.platform;
   Object.assign(billingService.state, billingState);
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await user.press(screen.getByTestId('tab-Settings'));
   await user.press(screen.getByRole('switch', { name: 'Photos album' }));
   const pressButton = async name =>
     user.press(await screen.findByRole('button', { name, disabled: false }));

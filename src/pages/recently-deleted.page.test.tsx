@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { MILLISECONDS_PER_DAY } from '@/src/libs/retention';
+import { DAY_MILLISECONDS } from '@/src/libs/time';
 import { renderApp } from '@/test/support/render-app';
 import { getButton, openSettingsRow } from '@/test/support/screens';
 import {
@@ -17,7 +17,7 @@ async function renderRecentlyDeleted() {
     await saveMeme(services, { text: 'two' }),
   ];
   await services.memeService.softDeleteMemes(memes.map(meme => meme.id));
-  services.platform.clock.advanceTime(3.5 * MILLISECONDS_PER_DAY);
+  services.platform.clock.advanceTime(3.5 * DAY_MILLISECONDS);
   const { user } = await renderApp(services);
   await openSettingsRow(user, 'Recently deleted');
   await screen.findAllByRole('checkbox');

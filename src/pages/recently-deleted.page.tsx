@@ -8,6 +8,7 @@ import { TileGrid } from '@/src/components/meme-grid/tile-grid.component';
 import { DeletedActions } from '@/src/components/recently-deleted/deleted-actions.component';
 import { DeletedTile } from '@/src/components/recently-deleted/deleted-tile.component';
 import { ListState, Text } from '@/src/components/ui';
+import { getPagingProps } from '@/src/hooks/get-paging-props';
 import { useMemeList } from '@/src/hooks/use-memes';
 import { DELETED_RETENTION_DAYS } from '@/src/libs/limits';
 import { useSelectionStore } from '@/src/store/selection.store';
@@ -19,7 +20,8 @@ function renderTile(meme: Meme): ReactElement {
 
 export function RecentlyDeletedPage(): ReactElement {
   const { t } = useTranslation();
-  const { data: memes, error, refetch, fetchNextPage } = useMemeList({ type: 'deleted' });
+  const list = useMemeList({ type: 'deleted' });
+  const { data: memes, error, refetch } = list;
   const selectedCount = useSelectionStore(state => state.selectedIds.size);
   useEffect(() => useSelectionStore.getState().endSelection, []);
 
@@ -49,7 +51,7 @@ export function RecentlyDeletedPage(): ReactElement {
         <TileGrid
           items={memes}
           renderTile={renderTile}
-          onEndReached={() => fetchNextPage({ cancelRefetch: false })}
+          {...getPagingProps(list)}
           header={
             <Text variant="caption" color="muted" className="px-4 py-3">
               {explanation}

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { seedLibrary } from '@/bench/support/seed-library';
 import { renderApp } from '@/test/support/render-app';
+import { findButton } from '@/test/support/screens';
 import { createTestServices, saveMeme } from '@/test/support/test-services';
 
 const MONDAY = { text: 'MONDAY AGAIN' };
@@ -9,7 +10,7 @@ const CATS = { text: 'no thanks', tags: ['cats'] };
 
 async function openSearch(services) {
   const { user } = await renderApp(services);
-  await user.press(screen.getByRole('tab', { name: 'Search' }));
+  await user.press(screen.getByTestId('tab-Search'));
   return user;
 }
 
@@ -24,7 +25,6 @@ async function renderSearch(...memeOptions) {
 
 const getField = () => screen.getByRole('searchbox');
 const typeQuery = query => fireEvent.changeText(getField(), query);
-const findButton = name => screen.findByRole('button', { name });
 const findHeading = name => screen.findByRole('heading', { name });
 const listLabels = testId =>
   screen.queryAllByTestId(testId).map(element => element.props.accessibilityLabel);
@@ -289,11 +289,11 @@ it('rebuilds the index from Settings', async () => {
   await services.database.queryRows('DELETE FROM searchIndex');
   typeQuery('monday');
   await findHeading('Nothing matches ‘monday’');
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await user.press(screen.getByTestId('tab-Settings'));
 
   await user.press(await findButton(/^Rebuild text index/));
 
   await screen.findByText('The index is up to date');
-  await user.press(screen.getByRole('tab', { name: 'Search' }));
+  await user.press(screen.getByTestId('tab-Search'));
   expect(await findHeading('1 meme')).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import { SearchError } from '@/src/components/search/search-error.component';
 import { SearchHome } from '@/src/components/search/search-home.component';
 import { SearchResults } from '@/src/components/search/search-results.component';
 import { useSearchField } from '@/src/components/search/use-search-field';
+import { getPagingProps } from '@/src/hooks/get-paging-props';
 import { useSearch } from '@/src/hooks/use-search';
 import { useServices } from '@/src/providers/services.provider';
 
@@ -27,11 +28,6 @@ export function SearchPage(): ReactElement {
     field.chooseQuery(query);
   }
 
-  function loadNextPage(): void {
-    // Cancelling a refetch would keep its outdated pages.
-    void search.fetchNextPage({ cancelRefetch: false });
-  }
-
   function renderContent(): ReactElement {
     if (search.isError) {
       return <SearchError error={search.error} onRetry={() => void search.refetch()} />;
@@ -45,8 +41,7 @@ export function SearchPage(): ReactElement {
         response={search.data}
         field={{ ...field, chooseQuery }}
         selection={selection}
-        onEndReached={search.hasNextPage ? loadNextPage : undefined}
-        isLoadingMore={search.isFetchingNextPage}
+        {...getPagingProps(search)}
       />
     );
   }

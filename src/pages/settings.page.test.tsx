@@ -11,7 +11,7 @@ async function openSettings({ isPremium = false, photos = {}, memeCount = 0 } = 
     services.platform.billingService.grantSubscription();
   }
   const app = await renderApp(services);
-  await app.user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await app.user.press(screen.getByTestId('tab-Settings'));
   return app;
 }
 

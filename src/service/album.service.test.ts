@@ -1,3 +1,4 @@
+import { DAY_MILLISECONDS } from '@/src/libs/time';
 import {
   createFilledAlbum,
   createSubscriber,
@@ -8,7 +9,6 @@ import {
   relaunchApp,
   triggerForeground,
 } from '@/test/support/album';
-import { DAY_MILLISECONDS } from '@/test/support/fake-system';
 import { saveMeme, saveMemes } from '@/test/support/test-services';
 
 describe('enabling', () => {

@@ -1,4 +1,4 @@
-import { DAY_MILLISECONDS } from '@/test/support/fake-system';
+import { DAY_MILLISECONDS } from '@/src/libs/time';
 import { createTestServices, restartServices } from '@/test/support/test-services';
 
 const FREE = { premiumActive: false, expiresAt: null, inTrial: false };

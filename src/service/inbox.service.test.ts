@@ -1,11 +1,10 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
 
+import { DAY_MILLISECONDS } from '@/src/libs/time';
 import { generateImage, hashBytes } from '@/test/support/images';
 import { listInboxEntries, shareImage, writeManifest } from '@/test/support/inbox';
 import { createTestServices, listMemes, saveMeme } from '@/test/support/test-services';
-
-const DAY_MILLISECONDS = 24 * 60 * 60 * 1000;
 
 async function createSharedEntry(tags = []) {
   const services = await createTestServices();

@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 
-import { MILLISECONDS_PER_DAY } from '@/src/libs/retention';
+import { DAY_MILLISECONDS } from '@/src/libs/time';
 import { generateImage, hashBytes } from '@/test/support/images';
 import {
   createTestServices,
@@ -13,15 +13,15 @@ async function softDeleteNewMeme(services, options) {
   const meme = await saveMeme(services, options);
   await services.memeService.softDeleteMemes([meme.id]);
   const [{ deletedAt }] = await listMemes(services, { type: 'deleted' });
-  return { ...meme, purgeAt: deletedAt + 30 * MILLISECONDS_PER_DAY };
+  return { ...meme, purgeAt: deletedAt + 30 * DAY_MILLISECONDS };
 }
 
 describe('the purge', () => {
   it('counts from the deletion when the meme was saved with a fast clock', async () => {
     const services = await createTestServices();
     const { clock } = services.platform;
-    await softDeleteNewMeme(services, { createdAt: clock.getTime() + 365 * MILLISECONDS_PER_DAY });
-    clock.advanceTime(30 * MILLISECONDS_PER_DAY);
+    await softDeleteNewMeme(services, { createdAt: clock.getTime() + 365 * DAY_MILLISECONDS });
+    clock.advanceTime(30 * DAY_MILLISECONDS);
 
     await services.maintenanceService.purgeExpiredMemes();
 

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import type { Clock, HapticKind, KeyValueStore, SystemService } from '@/src/types/platform';
 
-export const DAY_MILLISECONDS = 24 * 60 * 60 * 1000;
 const INITIAL_TIME = Date.UTC(2026, 0, 15, 10);
 
 /** Stands still until a test moves it. */

@@ -22,6 +22,6 @@ export async function renderApp(seededServices?: TestServices): Promise<Rendered
     </RootProvider>,
   );
   services.startBackgroundJobs();
-  await screen.findAllByRole('tab');
+  await screen.findAllByTestId(/^tab-/);
   return { services, user: userEvent.setup() };
 }

@@ -25,6 +25,6 @@ export async function openMeme(user, tileLabel: string | RegExp) {
 }
 
 export async function openSettingsRow(user, title: string) {
-  await user.press(screen.getByRole('tab', { name: 'Settings' }));
+  await user.press(screen.getByTestId('tab-Settings'));
   await user.press(await findButton(new RegExp(`^${title}`)));
 }

@@ -2,10 +2,10 @@ import fc from 'fast-check';
 
 import { AppError } from '@/src/libs/app-error';
 import { getTagNameKey } from '@/src/libs/tag-name';
+import { DAY_MILLISECONDS } from '@/src/libs/time';
 import { readStoredRecords } from '@/src/service/library/stored-records';
 import type { MemeRecord } from '@/src/types/record.type';
 
-import { DAY_MILLISECONDS } from './fake-system';
 import { hashBytes } from './images';
 import { restartServices, saveMeme, type TestServices } from './test-services';
 

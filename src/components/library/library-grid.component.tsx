@@ -6,6 +6,7 @@ import { GridSkeleton } from '@/src/components/meme-grid/grid-skeleton.component
 import { MemeGrid } from '@/src/components/meme-grid/meme-grid.component';
 import { ShareStrip } from '@/src/components/meme-grid/share-strip.component';
 import { ListState } from '@/src/components/ui';
+import { getPagingProps } from '@/src/hooks/get-paging-props';
 import { useMemeList } from '@/src/hooks/use-memes';
 import type { Meme, MemeFilter } from '@/src/types/meme.type';
 
@@ -43,11 +44,6 @@ export function LibraryGrid({
     });
   }
 
-  function loadNextPage(): void {
-    // Cancelling a refetch would keep its outdated pages.
-    void list.fetchNextPage({ cancelRefetch: false });
-  }
-
   if (list.isError) {
     return <ListState status="error" error={list.error} onRetry={() => void list.refetch()} />;
   }
@@ -60,8 +56,7 @@ export function LibraryGrid({
       onOpen={openMeme}
       renderStrip={filter.type === 'mostSent' ? renderShareStrip : undefined}
       selectionScope={selectionScope}
-      onEndReached={list.hasNextPage ? loadNextPage : undefined}
-      isLoadingMore={list.isFetchingNextPage}
+      {...getPagingProps(list)}
       empty={
         canBeEmpty && list.isSuccess ? (
           <EmptyFilter type={filter.type} onShowAll={onShowAll} />

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, type TextRange } from '@/src/components/ui';
+import { IconButton } from '@/src/components/ui';
 import { useShareMemes } from '@/src/hooks/use-share-memes';
 import { useSelectionStore } from '@/src/store/selection.store';
 import type { Meme } from '@/src/types/meme.type';
+import type { TextRange } from '@/src/types/search.type';
 
 import { getMemeLabel } from './get-meme-label';
 import { TileStrip } from './tile.component';

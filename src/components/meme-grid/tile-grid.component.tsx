@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Spinner } from '@/src/components/ui';
+import type { PagingProps } from '@/src/hooks/get-paging-props';
 
 import { createVisibilityStore, VisibilityContext } from './visibility';
 
@@ -16,14 +17,12 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 10, minimumViewTime: 1
 // FlashList otherwise anchors the visible tile, and a new first tile lands above the viewport.
 const NO_ANCHORING = { disabled: true };
 
-export interface GridSlots {
+export interface GridSlots extends PagingProps {
   /** Full width. It scrolls with the tiles. */
   header?: ReactElement | null;
   footer?: ReactElement | null;
   /** Shown below the header when there are no items. Usually a `ListState`. */
   empty?: ReactElement | null;
-  onEndReached?: () => void;
-  isLoadingMore?: boolean;
 }
 
 interface TileGridProps<Item> extends GridSlots {

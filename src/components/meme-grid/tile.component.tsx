@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FadeIn, HighlightedText, Icon, Pressable, type TextRange } from '@/src/components/ui';
+import { FadeIn, HighlightedText, Icon, Pressable } from '@/src/components/ui';
+import type { TextRange } from '@/src/types/search.type';
 
 import { TileImage, type TileImageProps } from './tile-image.component';
 

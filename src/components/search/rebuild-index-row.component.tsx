@@ -1,26 +1,14 @@
-import { type ReactElement, useCallback, useSyncExternalStore } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProgressBar, SettingsRow } from '@/src/components/ui';
+import { useServiceState } from '@/src/hooks/use-service-state';
 import { useServices } from '@/src/providers/services.provider';
-import type { RebuildStatus } from '@/src/types/search.type';
-
-function useRebuildStatus(): RebuildStatus {
-  const { events, indexRebuildService } = useServices();
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      events.on('rebuildStatusChanged', listener);
-      return () => events.off('rebuildStatusChanged', listener);
-    },
-    [events],
-  );
-  return useSyncExternalStore(subscribe, indexRebuildService.getStatus);
-}
 
 export function RebuildIndexRow(): ReactElement {
   const { t } = useTranslation();
   const { indexRebuildService } = useServices();
-  const status = useRebuildStatus();
+  const status = useServiceState('rebuildStatusChanged', indexRebuildService.getStatus);
   const title = t('search.rebuild.title');
 
   function getSubtitle(): string {

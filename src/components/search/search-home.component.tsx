@@ -26,11 +26,19 @@ export function SearchHome({ field }: { field: SearchField }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const list = useMemeList(RECENTLY_SENT_FILTER);
+  const memes = list.data?.slice(0, RECENTLY_SENT_COUNT) ?? [];
   const hasSearches = useRecentSearches().length > 0;
 
   function openMeme(meme: Meme): void {
     Keyboard.dismiss();
-    navigation.navigate('MemeDetail', { memeId: meme.id });
+    navigation.navigate('MemeDetail', {
+      memeId: meme.id,
+      list: {
+        source: RECENTLY_SENT_FILTER,
+        loadedIds: memes.map(({ id }) => id),
+        totalCount: null,
+      },
+    });
   }
 
   if (list.isError) {
@@ -40,7 +48,6 @@ export function SearchHome({ field }: { field: SearchField }): ReactElement {
     return <ListState status="loading" />;
   }
 
-  const memes = list.data.slice(0, RECENTLY_SENT_COUNT);
   const introduction = hasSearches ? null : (
     <SearchMessage
       icon="image-search-outline"

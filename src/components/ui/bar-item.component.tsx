@@ -13,6 +13,7 @@ interface BarItemProps {
   onPress: () => void;
   color?: ColorToken;
   role?: 'button' | 'tab';
+  testID?: string;
   isSelected?: boolean;
   isDisabled?: boolean;
 }
@@ -24,12 +25,14 @@ export function BarItem({
   onPress,
   color = 'accent',
   role,
+  testID,
   isSelected,
   isDisabled,
 }: BarItemProps): ReactElement {
   return (
     <Pressable
       role={role}
+      testID={testID}
       aria-label={label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer

@@ -1,13 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 
-import { Text, type TextProps } from './text.component';
+import type { TextRange } from '@/src/types/search.type';
 
-/** UTF-16 offsets. `end` is exclusive. */
-export interface TextRange {
-  start: number;
-  end: number;
-}
+import { Text, type TextProps } from './text.component';
 
 interface HighlightedTextProps extends Omit<TextProps, 'children'> {
   text: string;

@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorToken } from '@/src/theme';
+import type { TextRange } from '@/src/types/search.type';
 
-import { HighlightedText, type TextRange } from './highlighted-text.component';
+import { HighlightedText } from './highlighted-text.component';
 import { Icon, type IconName } from './icon.component';
 import { Pressable, type PressableProps } from './pressable.component';
 import { Text } from './text.component';

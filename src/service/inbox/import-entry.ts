@@ -1,12 +1,13 @@
 import { AppError, type ErrorCode, getErrorCode } from '@/src/libs/app-error';
 import { INBOX_FORMAT, parseEntryTimestamp } from '@/src/libs/inbox-format';
 import { isTagNameTooLong, splitTagInput } from '@/src/libs/tag-name';
+import { DAY_MILLISECONDS } from '@/src/libs/time';
 import { parseInboxManifest } from '@/src/schema/inbox.schema';
 import type { SaveResult, SaveService } from '@/src/service/save.service';
 import type { ServiceContext } from '@/src/service/service-context';
 
 /** The extension writes an entry within seconds, so an older incomplete one is abandoned. */
-const INCOMPLETE_ENTRY_TIMEOUT_MILLISECONDS = 24 * 60 * 60 * 1000;
+const INCOMPLETE_ENTRY_TIMEOUT_MILLISECONDS = DAY_MILLISECONDS;
 
 /** No retry can succeed after these. Any other failure keeps the entry. */
 const PERMANENT_ERROR_CODES: ErrorCode[] = [

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { DAY_MILLISECONDS } from '@/test/support/fake-system';
+import { DAY_MILLISECONDS } from '@/src/libs/time';
 import { generateImage, readFixture } from '@/test/support/images';
 import {
   createDevices,
