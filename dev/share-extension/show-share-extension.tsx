@@ -1,3 +1,5 @@
+import './share-extension.css';
+
 import { OverlayProvider } from '@gluestack-ui/core/overlay/aria';
 import { createRoot } from 'react-dom/client';
 
@@ -9,9 +11,6 @@ import { ExtensionSheet } from './extension-sheet';
 import { createInboxWriter } from './inbox-writer';
 import { stageImages } from './stage-images';
 import { loadStrings } from './strings';
-
-/** The opaque background stands for the other app. */
-const CONTAINER_STYLE = 'position: fixed; inset: 0; display: flex; background: #565c62';
 
 /** Covers the app with the share extension's sheet, and resolves when the sheet has closed. */
 export async function showShareExtension(platform: Platform, files: PickedFile[]): Promise<void> {
@@ -25,7 +24,7 @@ export async function showShareExtension(platform: Platform, files: PickedFile[]
 
   const appElement = document.getElementById('root');
   const container = document.body.appendChild(document.createElement('div'));
-  container.style.cssText = CONTAINER_STYLE;
+  container.className = 'preview-other-app';
   container.lang = language;
   appElement?.toggleAttribute('inert', true);
   const root = createRoot(container);
