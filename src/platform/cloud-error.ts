@@ -18,6 +18,7 @@ export const CLOUD_KIT_CODES = {
   limitExceeded: 'CKErrorDomain:27',
   userDeletedZone: 'CKErrorDomain:28',
   managedAccountRestricted: 'CKErrorDomain:32',
+  assetNotAvailable: 'CKErrorDomain:35',
 };
 
 const CLOUD_ERROR_CODES: NativeErrorCodes = {
@@ -28,6 +29,7 @@ const CLOUD_ERROR_CODES: NativeErrorCodes = {
   [CLOUD_KIT_CODES.notAuthenticated]: 'cloudSignedOut',
   [CLOUD_KIT_CODES.managedAccountRestricted]: 'cloudSignedOut',
   [CLOUD_KIT_CODES.unknownItem]: 'cloudFileMissing',
+  [CLOUD_KIT_CODES.assetNotAvailable]: 'cloudFileMissing',
   [CLOUD_KIT_CODES.assetFileNotFound]: 'fileMissing',
   [CLOUD_KIT_CODES.changeTokenExpired]: 'cloudCursorExpired',
   [CLOUD_KIT_CODES.quotaExceeded]: 'cloudFull',

@@ -116,8 +116,11 @@ it('rejects when a single write exceeds the request limit', async () => {
   await expect(syncStore.pushChanges([createWrite('a')])).rejects.toThrow('CKErrorDomain:27');
 });
 
-it('rejects a download with cloudFileMissing when the record has no file', async () => {
-  cloudModule.downloadFile.mockResolvedValue(createFailure(11));
+it.each([
+  ['unknownItem', 11],
+  ['assetNotAvailable', 35],
+])('rejects a download with cloudFileMissing on %s (%d)', async (_name, cloudKitCode) => {
+  cloudModule.downloadFile.mockResolvedValue(createFailure(cloudKitCode));
 
   await expect(syncStore.downloadFile('a', '/a.png')).rejects.toMatchObject({
     code: 'cloudFileMissing',

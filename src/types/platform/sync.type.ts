@@ -44,6 +44,6 @@ export interface SyncStore {
   pullChanges(cursor: string | null): Promise<PulledPage>;
   /** Each write succeeds or conflicts on its own. A rejection can follow some saved writes. */
   pushChanges(writes: RecordWrite[]): Promise<WriteResult[]>;
-  /** Rejects with `cloudFileMissing` when the record is absent or has no file. */
+  /** Rejects with `cloudFileMissing` when the record is absent or has no available file. */
   downloadFile(contentHash: string, destinationPath: string): Promise<void>;
 }
