@@ -6,7 +6,7 @@ test('restores an exported library on another device', async ({
   secondPreview,
   t,
 }) => {
-  await preview.updateState({ cloud: { fault: 'signedOut' } });
+  await preview.updateState({ cloud: { accountId: null } });
   await preview.seedMemes([{ tags: ['cats'], text: 'older' }, { text: 'newer' }]);
   await preview.openApp();
   await openSettingsRow(page, t, 'Export library');

@@ -43,3 +43,9 @@ jest.mock('zustand', () => {
 const mockStores = new Set();
 
 beforeEach(() => mockStores.forEach(store => store.setState(store.getInitialState(), true)));
+
+// Real services and FlashList's timers update the screens between steps, where no `act` can wrap
+// them. The tests wait for conditions instead.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -1,7 +1,7 @@
 import { drawBackground } from '../render/background';
 import { BODY_TYPEFACES } from '../render/fonts';
 import { drawSubject } from '../render/subject';
-import { drawPlainText, TEXT_COLOR, traceText } from '../render/text';
+import { drawPlainText, TEXT_COLOR, type TextPath, traceText } from '../render/text';
 import type { Box, Drawing, FrameContext, Panel, Size } from '../types';
 
 const ROW: Size = { width: 640, height: 320 };
@@ -28,7 +28,7 @@ function insetBox({ x, y, width, height }: Box): Box {
 /** Draws the panels with one font size: the largest at which every caption fits. */
 async function drawPanels(panels: (Panel & PanelBoxes)[], context: FrameContext): Promise<string> {
   const typeface = BODY_TYPEFACES[context.language];
-  const traceCaption = (panel: Panel & PanelBoxes, maxFontSize: number) =>
+  const traceCaption = (panel: Panel & PanelBoxes, maxFontSize: number): TextPath =>
     traceText(panel.text, { typeface, box: insetBox(panel.captionBox), maxFontSize });
   const fontSize = Math.min(...panels.map(panel => traceCaption(panel, 68).fontSize));
 
