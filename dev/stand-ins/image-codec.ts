@@ -1,6 +1,5 @@
 import { readFile, writeFile } from 'node:fs/promises';
 
-import decodeHeic from 'heic-decode';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 
 import { AppError } from '@/src/libs/app-error';
@@ -29,6 +28,9 @@ export async function decodeImage(bytes: Buffer, animated = false): Promise<Shar
   const { compression } = await readMetadata(bytes);
   if (compression !== 'hevc') return sharp(bytes, { ...INPUT_OPTIONS, animated }).autoOrient();
   // sharp's prebuilt binary has no HEVC decoder.
+  // Loaded on first use, because it needs WebAssembly, which `node --jitless` lacks.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const decodeHeic: typeof import('heic-decode') = require('heic-decode');
   const { data, width, height } = await decodeHeic({ buffer: bytes });
   return sharp(data, { raw: { width, height, channels: 4 } });
 }

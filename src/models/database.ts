@@ -19,6 +19,8 @@ const PRAGMAS = [
   'PRAGMA synchronous = FULL',
   'PRAGMA foreign_keys = ON',
   'PRAGMA cache_size = -16384',
+  // Each multi-row statement keeps a journal, which would otherwise be a temporary file.
+  'PRAGMA temp_store = MEMORY',
 ];
 
 /** Serialises all access to `connection`, so that no read sees an uncommitted write. */
