@@ -124,3 +124,8 @@
   background: #0a62d0;
   color: #fff;
 }
+
+/* The phone's line-break strategy avoids a last line of one word or character. */
+#root {
+  text-wrap-style: pretty;
+}

@@ -35,7 +35,7 @@ defineScreenState('paywall-no-trial', async ({ page, preview, t }) => {
 defineScreenState('paywall-purchasing', async ({ page, preview, t }) => {
   await preview.holdCalls('billingService.purchaseProduct');
   await subscribe(preview, t);
-  await page.getByText(t('premium.paywall.purchasing')).waitFor();
+  await page.getByRole('button', { name: t('premium.paywall.purchasing'), exact: true }).waitFor();
 });
 
 for (const purchaseOutcome of ['pending', 'cancelled', 'refused'] as const) {

@@ -12,6 +12,8 @@ const light = {
   muted: '#5F6B76',
   border: '#E3E8EA',
   track: '#CFD7DA',
+  /** Behind a transparent image, whose text can be black or white. */
+  matte: '#CFD7DA',
   heart: '#E11D55',
   danger: '#C81E45',
   'on-danger': '#FFFFFF',
@@ -41,6 +43,7 @@ const dark: ThemeColors = {
   muted: '#9AA8AE',
   border: '#263236',
   track: '#3A484D',
+  matte: '#7C898F',
   heart: '#FF6B93',
   danger: '#FF8FA3',
   'on-danger': '#2B060F',

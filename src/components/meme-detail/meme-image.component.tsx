@@ -36,8 +36,7 @@ export function MemeImage({ memeId, container }: MemeImageProps): ReactElement {
   }
 
   return (
-    // The background keeps black text on a transparent image legible.
-    <View className="bg-track" style={fitContainer(meme.width / meme.height, container)}>
+    <View className="bg-matte" style={fitContainer(meme.width / meme.height, container)}>
       <WholeImage
         uri={memeService.getImageUri(meme)}
         enforceEarlyResizing={!meme.isAnimated}

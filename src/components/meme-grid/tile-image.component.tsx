@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '@/src/components/ui';
+import type { ImageInfo } from '@/src/types/meme.type';
 
 import { useShouldAnimate } from './visibility';
 
@@ -13,7 +14,7 @@ export interface TileImageProps {
   itemKey: string;
   uri: string;
   /** Given for a library file. Without it the image is remote: measured on load and disk-cached. */
-  info?: { width: number; height: number; isAnimated: boolean };
+  info?: ImageInfo;
 }
 
 /** Only an image between 3:4 and 4:3 is cropped, so that no caption is cut off. */
@@ -21,6 +22,24 @@ function getContentFit(size: { width: number; height: number } | undefined): 'co
   const isNearlySquare =
     size && Math.max(size.width / size.height, size.height / size.width) <= 4 / 3;
   return isNearlySquare ? 'cover' : 'contain';
+}
+
+/** Covers exactly the image's area, so it shows only through transparent pixels. */
+function Matte({ width, height }: ImageInfo): ReactElement {
+  const tileSide =
+    getContentFit({ width, height }) === 'cover'
+      ? Math.min(width, height)
+      : Math.max(width, height);
+  const getPercentage = (length: number): `${number}%` => `${(100 * length) / tileSide}%`;
+
+  return (
+    <View className="absolute inset-0 items-center justify-center">
+      <View
+        className="bg-matte"
+        style={{ width: getPercentage(width), height: getPercentage(height) }}
+      />
+    </View>
+  );
 }
 
 export function TileImage({ itemKey, uri, info }: TileImageProps): ReactElement {
@@ -55,6 +74,7 @@ export function TileImage({ itemKey, uri, info }: TileImageProps): ReactElement 
 
   return (
     <>
+      {info && info.mimeType !== 'image/jpeg' && <Matte {...info} />}
       <Image
         ref={imageRef}
         accessibilityLabel=""

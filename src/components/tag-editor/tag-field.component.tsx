@@ -6,6 +6,11 @@ import { Chip, Input, Text, useAnnouncement } from '@/src/components/ui';
 import type { TagDraft } from '@/src/hooks/use-tag-draft';
 import type { Tag } from '@/src/types/meme.type';
 
+/** A long text takes a line of its own, so that it does not scroll in the gap after the chips. */
+function getInputWidth(text: string): number | '100%' {
+  return text.length > 3 ? '100%' : 48;
+}
+
 interface TagFieldProps {
   tags: Tag[];
   draft: TagDraft;
@@ -25,7 +30,7 @@ export function TagField({ tags, draft, counter }: TagFieldProps): ReactElement 
         ref={scrollRef}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="always"
-        onContentSizeChange={() => scrollRef.current?.scrollToEnd()}
+        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
         className={`max-h-[120px] grow-0 rounded-control border ${errorMessage ? 'border-danger' : 'border-focus'}`}
         contentContainerClassName="flex-row flex-wrap items-center gap-x-2 px-2.5 py-1"
       >
@@ -49,7 +54,8 @@ export function TagField({ tags, draft, counter }: TagFieldProps): ReactElement 
           value={draft.text}
           onChangeText={draft.changeText}
           onSubmitEditing={draft.submitText}
-          className="w-16 grow px-1"
+          className="grow px-1"
+          style={{ width: getInputWidth(draft.text) }}
         />
       </ScrollView>
       <View className="flex-row justify-between gap-3 px-1 py-1.5">

@@ -36,6 +36,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="standard"
       className={getTextClasses({ variant, class: className })}
       style={[{ color: colors[color] }, style]}
       {...props}

@@ -40,7 +40,7 @@ function ZoomableImage({
             accessible
             role="img"
             aria-label={ariaLabel}
-            className={aspectRatio ? 'bg-track' : ''}
+            className={aspectRatio ? 'bg-matte' : ''}
             style={fitContainer(aspectRatio ?? 1, container)}
           >
             <WholeImage
