@@ -3,9 +3,8 @@ export const SEARCH_MIGRATION = [
   `CREATE VIRTUAL TABLE searchIndex USING fts5(
     tokens, words UNINDEXED, tokenize = 'ascii', prefix = '1 2', columnsize = 0
   )`,
-  // Small pages and few segments shorten the skips through a frequent term's posting list.
+  // Small pages shorten the skips through a frequent term's posting list.
   "INSERT INTO searchIndex (searchIndex, rank) VALUES ('pgsz', 1000)",
-  "INSERT INTO searchIndex (searchIndex, rank) VALUES ('automerge', 2)",
 
   // The Latin words of live memes, for close matches.
   `CREATE TABLE searchWords (
