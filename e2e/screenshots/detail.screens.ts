@@ -6,6 +6,11 @@ import { defineScreenState, expect, getButton, openFirstMeme, type Preview } fro
 import type { MemeSeed } from '../support/preview';
 
 const CAPTION = 'THIS IS\nTOTALLY OK';
+const IMAGE_SHAPES = {
+  wide: { width: 2400, height: 240, background: 'gold' },
+  tall: { width: 600, height: 4000, background: 'gold' },
+  transparent: { width: 600, height: 400, background: 'none' },
+};
 
 async function openDetail(page: Page, preview: Preview, t: TFunction, seed: MemeSeed) {
   await preview.seedSampleMemes(8, [seed]);
@@ -13,7 +18,7 @@ async function openDetail(page: Page, preview: Preview, t: TFunction, seed: Meme
   await openFirstMeme(page, t);
 }
 
-function drawCaption(width: number, height: number, background: string): Promise<Buffer> {
+function drawCaption({ width, height, background }: typeof IMAGE_SHAPES.wide): Promise<Buffer> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
     <rect width="100%" height="100%" fill="${background}"/>
     <text x="50%" y="50%" font-size="90" font-weight="bold" text-anchor="middle">no thanks</text>
@@ -68,12 +73,18 @@ defineScreenState('detail-zoomed', async ({ page, preview, t }) => {
   await expect(getButton(page, t('common.close'))).toBeVisible();
 });
 
-for (const [shape, width, height, background] of [
-  ['wide', 2400, 240, 'gold'],
-  ['tall', 600, 4000, 'gold'],
-  ['transparent', 600, 600, 'none'],
-] as const) {
+for (const [shape, dimensions] of Object.entries(IMAGE_SHAPES)) {
   defineScreenState(`detail-image-${shape}`, async ({ page, preview, t }) =>
-    openDetail(page, preview, t, { bytes: await drawCaption(width, height, background) }),
+    openDetail(page, preview, t, { bytes: await drawCaption(dimensions) }),
   );
 }
+
+defineScreenState('library-image-shapes', async ({ page, preview }) => {
+  const images = await Promise.all(Object.values(IMAGE_SHAPES).map(drawCaption));
+  await preview.seedSampleMemes(
+    9,
+    images.map(bytes => ({ bytes })),
+  );
+  await preview.openApp();
+  await expect(page.getByTestId('tile')).toHaveCount(9);
+});

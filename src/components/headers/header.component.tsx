@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BAR_MAX_FONT_SCALE, FontScaleLimit } from '@/src/components/ui/font-scale-limit';
 import { TitleBar } from '@/src/components/ui/title-bar.component';
 
 import { HeaderAction } from './header-action.component';
@@ -48,7 +49,7 @@ export function Header({
           />
         </View>
       )}
-      {children}
+      <FontScaleLimit value={BAR_MAX_FONT_SCALE}>{children}</FontScaleLimit>
     </View>
   );
 }

@@ -4,7 +4,6 @@ import { type TextInput, View } from 'react-native';
 
 import type { SearchField } from '@/src/components/search/use-search-field';
 import { IconButton, TextField } from '@/src/components/ui';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme';
 
 import { HeaderAction } from './header-action.component';
 import { Header } from './header.component';
@@ -33,7 +32,6 @@ export function SearchHeader({ field, inputRef, onFocus }: SearchHeaderProps): R
           icon="magnify"
           className="flex-1"
           value={field.query}
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}

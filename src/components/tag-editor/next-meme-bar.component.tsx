@@ -26,7 +26,7 @@ export function NextMemeBar({ memeId, hasNext, onNext }: NextMemeBarProps): Reac
           <WholeImage uri={memeService.getImageUri(meme)} enforceEarlyResizing={!meme.isAnimated} />
         )}
       </View>
-      <Text variant="secondary" color="muted" numberOfLines={2} className="flex-1">
+      <Text variant="secondary" color="muted" numberOfLines={2} className="min-w-0 flex-1">
         {meme ? getTextExcerpt(meme) : ''}
       </Text>
       <Button

@@ -27,7 +27,7 @@ interface TagEditorProps {
 /** Each addition and removal is saved at once. */
 export function TagEditor({ memeIds, ref }: TagEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const draft = useTagDraft(memeIds);
   const { data: tags = [] } = useSelectionTags(memeIds);
   useImperativeHandle(ref, () => ({ submitText: draft.submitText }));
@@ -43,7 +43,7 @@ export function TagEditor({ memeIds, ref }: TagEditorProps): ReactElement {
   });
 
   return (
-    <View className="shrink" style={{ height: height * HEIGHT_FRACTION }}>
+    <View className="shrink" style={{ height: height * HEIGHT_FRACTION * fontScale }}>
       <TagField tags={commonTags} draft={draft} counter={memeIds.length === 1 ? counter : null} />
       <ScrollView keyboardShouldPersistTaps="always" className="flex-1">
         {partialTags.length > 0 && (

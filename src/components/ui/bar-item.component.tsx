@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { BAR_MAX_FONT_SCALE, type ColorToken } from '@/src/theme';
+import { type ColorToken } from '@/src/theme';
 
 import { Icon, type IconName } from './icon.component';
 import { Pressable } from './pressable.component';
@@ -46,12 +46,7 @@ export function BarItem({
       >
         <Icon name={icon} size={23} color={isSelected ? 'on-primary' : color} />
       </View>
-      <Text
-        variant="small"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-      >
+      <Text variant="small" color={color} numberOfLines={1}>
         {label}
       </Text>
     </Pressable>

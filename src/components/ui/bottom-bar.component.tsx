@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useToastStore } from '@/src/store/toast.store';
 
+import { BAR_MAX_FONT_SCALE, FontScaleLimit } from './font-scale-limit';
+
 /** A row at the bottom of a screen. It clears the home indicator, and toasts stay above it. */
 export function BottomBar({ className = '', children, ...props }: ViewProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -28,7 +30,7 @@ export function BottomBar({ className = '', children, ...props }: ViewProps): Re
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
     >
       <View className={`flex-row ${className}`} {...props}>
-        {children}
+        <FontScaleLimit value={BAR_MAX_FONT_SCALE}>{children}</FontScaleLimit>
       </View>
     </View>
   );

@@ -1,8 +1,9 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, use, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useThemeColors } from '@/src/theme';
 
+import { FontScaleLimit } from './font-scale-limit';
 import { Icon, type IconName } from './icon.component';
 import { Text } from './text.component';
 import { useAnnouncement } from './use-announcement';
@@ -14,15 +15,15 @@ interface InputProps extends Omit<TextInputProps, 'maxLength'> {
 }
 
 /** A themed input with no frame, for fields that draw their own. */
-export function Input({ className = '', ...props }: InputProps): ReactElement {
+export function Input({ className = '', style, ...props }: InputProps): ReactElement {
   const colors = useThemeColors();
 
   return (
     <TextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={use(FontScaleLimit)}
       placeholderTextColor={colors.muted}
       selectionColor={colors.accent}
-      style={{ color: colors.foreground }}
+      style={[{ color: colors.foreground }, style]}
       className={`min-h-11 min-w-0 text-[16px] font-normal outline-none ${className}`}
       {...props}
     />

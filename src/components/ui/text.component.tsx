@@ -1,8 +1,10 @@
 import { tva } from '@gluestack-ui/utils/nativewind-utils';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorToken, useThemeColors } from '@/src/theme';
+
+import { FontScaleLimit } from './font-scale-limit';
 
 const VARIANT_CLASSES = {
   display: 'text-[28px] leading-[34px] font-bold',
@@ -35,7 +37,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={use(FontScaleLimit)}
       lineBreakStrategyIOS="standard"
       className={getTextClasses({ variant, class: className })}
       style={[{ color: colors[color] }, style]}

@@ -1,8 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { BAR_MAX_FONT_SCALE } from '@/src/theme';
-
+import { BAR_MAX_FONT_SCALE, FontScaleLimit } from './font-scale-limit';
 import { Text, type TextProps } from './text.component';
 
 interface TitleBarProps extends Pick<TextProps, 'variant' | 'color'> {
@@ -22,25 +21,29 @@ export function TitleBar({ title, variant, color, left, right }: TitleBarProps):
   const [rightWidth, setRightWidth] = useState(0);
 
   return (
-    <View className="min-h-11 flex-row items-center">
-      <View className="flex-row" onLayout={event => setLeftWidth(event.nativeEvent.layout.width)}>
-        {left}
+    <FontScaleLimit value={BAR_MAX_FONT_SCALE}>
+      <View className="min-h-11 flex-row items-center">
+        <View className="flex-row" onLayout={event => setLeftWidth(event.nativeEvent.layout.width)}>
+          {left}
+        </View>
+        <Spacer width={rightWidth - leftWidth} />
+        <Text
+          role="heading"
+          variant={variant}
+          color={color}
+          numberOfLines={1}
+          className="shrink grow px-1 text-center"
+        >
+          {title}
+        </Text>
+        <Spacer width={leftWidth - rightWidth} />
+        <View
+          className="flex-row"
+          onLayout={event => setRightWidth(event.nativeEvent.layout.width)}
+        >
+          {right}
+        </View>
       </View>
-      <Spacer width={rightWidth - leftWidth} />
-      <Text
-        role="heading"
-        variant={variant}
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        className="shrink grow px-1 text-center"
-      >
-        {title}
-      </Text>
-      <Spacer width={leftWidth - rightWidth} />
-      <View className="flex-row" onLayout={event => setRightWidth(event.nativeEvent.layout.width)}>
-        {right}
-      </View>
-    </View>
+    </FontScaleLimit>
   );
 }

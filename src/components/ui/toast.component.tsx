@@ -48,7 +48,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
       <Text
         variant="secondary"
         color="on-toast"
-        className="flex-1 py-3 font-medium"
+        className="min-w-0 flex-1 py-3 font-medium"
         role="none"
         suppressHighlighting
         onPress={hideToast}
