@@ -10,6 +10,7 @@ import { useErrorMessage } from './use-error-message';
 export interface TagDraft {
   text: string;
   errorMessage: string | null;
+  isSaving: boolean;
   changeText: (text: string) => void;
   /** Clears the text and adds `names`. Resolves with false, and restores the text, on a refusal. */
   addTags: (names: string[]) => Promise<boolean>;
@@ -25,6 +26,7 @@ export function useTagDraft(memeIds: string[]): TagDraft {
   const getErrorMessage = useErrorMessage();
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [activeSaveCount, setActiveSaveCount] = useState(0);
 
   function changeText(newText: string): void {
     setText(newText);
@@ -39,6 +41,7 @@ export function useTagDraft(memeIds: string[]): TagDraft {
 
   async function addTags(names: string[]): Promise<boolean> {
     changeText('');
+    setActiveSaveCount(count => count + 1);
     try {
       const { refusedCount } = await tagService.addTags(memeIds, names);
       if (refusedCount === memeIds.length) {
@@ -51,6 +54,8 @@ export function useTagDraft(memeIds: string[]): TagDraft {
       return refusedCount === 0;
     } catch (error) {
       return refuseText(getErrorMessage(error));
+    } finally {
+      setActiveSaveCount(count => count - 1);
     }
   }
 
@@ -64,5 +69,13 @@ export function useTagDraft(memeIds: string[]): TagDraft {
     tagService.removeTag(memeIds, nameKey).catch(error => setErrorMessage(getErrorMessage(error)));
   }
 
-  return { text, errorMessage, changeText, addTags, submitText, removeTag };
+  return {
+    text,
+    errorMessage,
+    isSaving: activeSaveCount > 0,
+    changeText,
+    addTags,
+    submitText,
+    removeTag,
+  };
 }

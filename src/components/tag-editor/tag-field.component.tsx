@@ -2,7 +2,7 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Chip, Input, Text, useAnnouncement } from '@/src/components/ui';
+import { Chip, Input, Spinner, Text, useAnnouncement } from '@/src/components/ui';
 import type { TagDraft } from '@/src/hooks/use-tag-draft';
 import type { Tag } from '@/src/types/meme.type';
 
@@ -14,7 +14,7 @@ function getInputWidth(text: string): number | '100%' {
 interface TagFieldProps {
   tags: Tag[];
   draft: TagDraft;
-  /** Shown at the end of the line under the field. */
+  /** Shown at the end of the line under the field. Without it, a long save shows a spinner. */
   counter: string | null;
 }
 
@@ -58,7 +58,7 @@ export function TagField({ tags, draft, counter }: TagFieldProps): ReactElement 
           style={{ width: getInputWidth(draft.text) }}
         />
       </ScrollView>
-      <View className="flex-row justify-between gap-3 px-1 py-1.5">
+      <View className="min-h-8 flex-row items-center justify-between gap-3 px-1 py-1.5">
         <Text
           role={errorMessage ? 'alert' : undefined}
           variant="caption"
@@ -71,7 +71,9 @@ export function TagField({ tags, draft, counter }: TagFieldProps): ReactElement 
           <Text variant="caption" color="muted">
             {counter}
           </Text>
-        ) : null}
+        ) : (
+          draft.isSaving && <Spinner />
+        )}
       </View>
     </View>
   );
