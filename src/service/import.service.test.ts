@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import sharp from 'sharp';
 
 import { MAX_IMAGE_BYTE_COUNT } from '@/src/libs/limits';
-import { generateImage, readFixture } from '@/test/support/images';
+import { generateImage, hashBytes, readFixture } from '@/test/support/images';
 import {
   createTestServices,
   listLibraryFiles,
@@ -28,7 +28,11 @@ it('counts a byte-identical file as a duplicate', async () => {
     pickFiles(services, [first, second, first]),
   );
 
-  expect(summary).toMatchObject({ importedMemeIds: { length: 2 }, duplicateCount: 1, failures: [] });
+  expect(summary).toMatchObject({
+    importedMemeIds: { length: 2 },
+    duplicateCount: 1,
+    failures: [],
+  });
 });
 
 it.each([
@@ -125,5 +129,41 @@ it('refuses more than 50 photos from the picker', async () => {
   const files = pickFiles(services, Array(51).fill(await generateImage()));
   jest.spyOn(services.platform.imagePicker, 'pickImages').mockResolvedValue(files);
 
-  await expect(services.importService.pickPhotos()).rejects.toMatchObject({ code: 'tooManyImages' });
+  await expect(services.importService.pickPhotos()).rejects.toMatchObject({
+    code: 'tooManyImages',
+  });
+});
+
+describe('an import of several batches', () => {
+  it('keeps the order of the files, with the last one on top', async () => {
+    const services = await createTestServices();
+    const images = await Promise.all(Array.from({ length: 25 }, () => generateImage()));
+
+    await services.importService.importFiles(pickFiles(services, images));
+
+    const contentHashes = (await listMemes(services)).map(meme => meme.contentHash);
+    expect(contentHashes).toEqual(images.map(bytes => hashBytes(bytes)).reverse());
+  });
+
+  it('stores one meme for identical files in one batch, and deletes every copy', async () => {
+    const services = await createTestServices();
+    const files = pickFiles(services, Array(25).fill(await generateImage()));
+
+    const summary = await services.importService.importFiles(files);
+
+    expect(summary).toMatchObject({ importedMemeIds: { length: 1 }, duplicateCount: 24 });
+    expect(files.filter(({ path }) => existsSync(path))).toEqual([]);
+  });
+
+  it('saves the files of an unfinished batch on Stop', async () => {
+    const services = await createTestServices();
+    const controller = new AbortController();
+
+    await services.importService.importFiles(await pickDistinctFiles(services, 25), {
+      signal: controller.signal,
+      onProgress: ({ position }) => position === 4 && controller.abort(),
+    });
+
+    expect(await listMemes(services)).toHaveLength(4);
+  });
 });

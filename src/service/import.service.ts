@@ -1,20 +1,28 @@
 import { AppError, getErrorCode, type ErrorCode } from '@/src/libs/app-error';
 import { yieldToEventLoop } from '@/src/libs/batches';
 import { MAX_IMAGES_PER_TRANSFER } from '@/src/libs/limits';
-import type { ImportOptions, ImportSummary } from '@/src/types/import.type';
+import type { ImportFailure, ImportOptions, ImportSummary } from '@/src/types/import.type';
 import type { PickedFile } from '@/src/types/platform';
 
-import type { SaveRequest, SaveService } from './save.service';
+import type { SaveRequest, SaveService, StagedSave } from './save.service';
 import type { ServiceContext } from './service-context';
 
 /** A file to save, or an item that has already failed and is only reported. */
 export type ImportItem =
   (PickedFile & Partial<SaveRequest>) | { name: string | null; errorCode: ErrorCode };
 
+/** Each commit also updates the grid, so an import takes about this many, up to a batch limit. */
+const TARGET_COMMIT_COUNT = 10;
+const MAX_BATCH_SIZE = 50;
+
+interface StagedItem extends Omit<ImportFailure, 'code'> {
+  save: StagedSave;
+}
+
 export interface ImportService {
   /** Opens the photo picker. Returns an empty array when the user cancels. */
   pickPhotos(): Promise<PickedFile[]>;
-  /** Saves the items in order, and deletes their files. An item that fails, fails alone. */
+  /** Saves the items in order, and deletes their files. An invalid item fails alone. */
   importFiles(items: ImportItem[], options?: ImportOptions): Promise<ImportSummary>;
 }
 
@@ -42,42 +50,74 @@ export function createImportService(
     return pickedFiles;
   }
 
-  async function importFiles(
-    items: ImportItem[],
-    { onProgress, signal }: ImportOptions = {},
-  ): Promise<ImportSummary> {
-    const summary: ImportSummary = {
-      totalCount: items.length,
-      importedMemeIds: [],
-      duplicateCount: 0,
-      failures: [],
-      wasStopped: false,
-    };
-    for (const [index, item] of items.entries()) {
-      if (signal?.aborted) {
-        await discardFiles(items.slice(index));
-        return { ...summary, wasStopped: true };
-      }
-      const position = index + 1;
-      onProgress?.({ position, totalCount: items.length });
-      if ('errorCode' in item) {
-        summary.failures.push({ position, name: item.name, code: item.errorCode });
-        continue;
-      }
-      try {
-        const { status, memeId } = await saveService.saveImage({ source: 'import', ...item });
+  async function stageItem(
+    item: ImportItem,
+    position: number,
+    { failures }: ImportSummary,
+  ): Promise<StagedItem[]> {
+    const { name } = item;
+    if ('errorCode' in item) {
+      failures.push({ position, name, code: item.errorCode });
+      return [];
+    }
+    try {
+      return [
+        { position, name, save: await saveService.stageImage({ source: 'import', ...item }) },
+      ];
+    } catch (error) {
+      platform.system.logError(error);
+      failures.push({ position, name, code: getErrorCode(error) });
+      return [];
+    }
+  }
+
+  async function commitBatch(batch: StagedItem[], summary: ImportSummary): Promise<void> {
+    try {
+      for (const { status, memeId } of await saveService.commitImages(
+        batch.map(item => item.save),
+      )) {
         if (status === 'imported') {
           summary.importedMemeIds.push(memeId);
         } else {
           summary.duplicateCount += 1;
         }
-      } catch (error) {
-        platform.system.logError(error);
-        summary.failures.push({ position, name: item.name, code: getErrorCode(error) });
+      }
+    } catch (error) {
+      platform.system.logError(error);
+      const code = getErrorCode(error);
+      summary.failures.push(...batch.map(({ position, name }) => ({ position, name, code })));
+    }
+  }
+
+  async function importFiles(
+    items: ImportItem[],
+    { onProgress, signal }: ImportOptions = {},
+  ): Promise<ImportSummary> {
+    const totalCount = items.length;
+    const batchSize = Math.min(MAX_BATCH_SIZE, Math.ceil(totalCount / TARGET_COMMIT_COUNT));
+    const summary: ImportSummary = {
+      totalCount,
+      importedMemeIds: [],
+      duplicateCount: 0,
+      failures: [],
+      wasStopped: false,
+    };
+    const batch: StagedItem[] = [];
+    let position = 0;
+    while (position < totalCount && !signal?.aborted) {
+      position += 1;
+      onProgress?.({ position, totalCount });
+      batch.push(...(await stageItem(items[position - 1], position, summary)));
+      if (batch.length === batchSize) {
+        await commitBatch(batch.splice(0), summary);
       }
       await yieldToEventLoop();
     }
-    return summary;
+    if (batch.length > 0) {
+      await commitBatch(batch, summary);
+    }
+    await discardFiles(items.slice(position));
+    return { ...summary, wasStopped: position < totalCount };
   }
 
   return { pickPhotos, importFiles };

@@ -4,8 +4,9 @@ import { selectGreatestCreatedAt } from '@/src/models/meme-record.model';
 import type { MemeSource } from '@/src/types/meme.type';
 import type { MemeRecord, NewTag, RecordText } from '@/src/types/record.type';
 
-import { inspectImage } from './library/inspect-image';
-import { resolveTagSpellings } from './library/resolve-tags';
+import { inspectImage, type StagedImage } from './library/inspect-image';
+import type { RecordUpdate, StoredRecords } from './library/plan-transitions';
+import { loadTagSpellings } from './library/tag-spellings';
 import type { ServiceContext } from './service-context';
 
 export interface SaveRequest {
@@ -21,6 +22,8 @@ export interface SaveRequest {
   text?: RecordText | null;
 }
 
+export type StagedSave = SaveRequest & StagedImage;
+
 export interface SaveResult {
   /** A soft-deleted meme that is saved again counts as imported. */
   status: 'imported' | 'duplicate';
@@ -29,7 +32,32 @@ export interface SaveResult {
 
 /** The one save path, for imports, the share inbox, curated memes and backups. */
 export interface SaveService {
+  /** Stages and commits one image. */
   saveImage(request: SaveRequest): Promise<SaveResult>;
+  /** Validates and hashes the file. */
+  stageImage(request: SaveRequest): Promise<StagedSave>;
+  /** Saves the images in order, in one transaction, and returns one result for each. */
+  commitImages(saves: StagedSave[]): Promise<SaveResult[]>;
+}
+
+function buildRecord(
+  save: StagedSave,
+  previous: MemeRecord | undefined,
+  newCreatedAt: number,
+  now: number,
+): MemeRecord {
+  const isDuplicate = previous?.state === 'live';
+  return {
+    contentHash: save.info.contentHash,
+    state: 'live',
+    source: isDuplicate ? previous.source : save.source,
+    createdAt: isDuplicate ? previous.createdAt : (save.createdAt ?? newCreatedAt),
+    updatedAt: previous ? getNextTimestamp(previous, now) : now,
+    deletedAt: null,
+    curatedId: save.curatedId ?? previous?.curatedId ?? null,
+    tags: previous?.tags ?? [],
+    text: mergeText(previous?.text ?? null, save.text ?? null),
+  };
 }
 
 export function createSaveService({
@@ -38,48 +66,59 @@ export function createSaveService({
   files,
   recordWriter,
 }: ServiceContext): SaveService {
-  async function getCreatedAt(request: SaveRequest, now: number): Promise<number> {
-    return request.createdAt ?? Math.max(now, (await selectGreatestCreatedAt(database)) + 1);
-  }
-
-  async function buildRecord(
-    contentHash: string,
-    previous: MemeRecord | undefined,
-    request: SaveRequest,
-  ): Promise<MemeRecord> {
-    const now = platform.clock.getTime();
-    const isDuplicate = previous?.state === 'live';
-    const record: MemeRecord = {
-      contentHash,
-      state: 'live',
-      source: isDuplicate ? previous.source : request.source,
-      createdAt: isDuplicate ? previous.createdAt : await getCreatedAt(request, now),
-      updatedAt: previous ? getNextTimestamp(previous, now) : now,
-      deletedAt: null,
-      curatedId: request.curatedId ?? previous?.curatedId ?? null,
-      tags: previous?.tags ?? [],
-      text: mergeText(previous?.text ?? null, request.text ?? null),
-    };
-    return addRecordTags(record, await resolveTagSpellings(database, request.tags ?? []), now);
-  }
-
-  async function saveImage(request: SaveRequest): Promise<SaveResult> {
-    const stagedImage = await inspectImage(platform, request.path);
-    const { contentHash } = stagedImage.info;
-    const [{ previous, next }] = await recordWriter.updateRecords([contentHash], async stored => [
-      {
-        record: await buildRecord(contentHash, stored.get(contentHash)?.record, request),
-        stagedImage,
-      },
-    ]);
-    if (!next.row) {
-      throw new Error(`Saved record ${contentHash} has no row`);
+  async function stageImage(request: SaveRequest): Promise<StagedSave> {
+    try {
+      return { ...request, ...(await inspectImage(platform, request.path)) };
+    } catch (error) {
+      await files.discardPath(request.path);
+      throw error;
     }
-    const status = previous?.record.state === 'live' ? 'duplicate' : 'imported';
-    return { status, memeId: next.row.id };
+  }
+
+  /** Returns one update for each distinct image. */
+  async function buildUpdates(saves: StagedSave[], stored: StoredRecords): Promise<RecordUpdate[]> {
+    const now = platform.clock.getTime();
+    const respellTag = await loadTagSpellings(
+      database,
+      saves.flatMap(save => save.tags ?? []),
+    );
+    let greatestCreatedAt = await selectGreatestCreatedAt(database);
+    const updates = new Map<string, RecordUpdate>();
+    for (const save of saves) {
+      const { contentHash } = save.info;
+      const previous = (updates.get(contentHash) ?? stored.get(contentHash))?.record;
+      const record = buildRecord(save, previous, Math.max(now, greatestCreatedAt + 1), now);
+      greatestCreatedAt = Math.max(greatestCreatedAt, record.createdAt);
+      const tags = (save.tags ?? []).map(respellTag);
+      updates.set(contentHash, { record: addRecordTags(record, tags, now), stagedImage: save });
+    }
+    return [...updates.values()];
+  }
+
+  async function commitImages(saves: StagedSave[]): Promise<SaveResult[]> {
+    const contentHashes = saves.map(save => save.info.contentHash);
+    try {
+      const transitions = await recordWriter.updateRecords(contentHashes, stored =>
+        buildUpdates(saves, stored),
+      );
+      return contentHashes.map((contentHash, index) => {
+        const transition = transitions.find(({ next }) => next.record.contentHash === contentHash);
+        if (!transition?.next.row) {
+          throw new Error(`Saved record ${contentHash} has no row`);
+        }
+        const isDuplicate =
+          transition.previous?.record.state === 'live' ||
+          contentHashes.indexOf(contentHash) < index;
+        return { status: isDuplicate ? 'duplicate' : 'imported', memeId: transition.next.row.id };
+      });
+    } finally {
+      await Promise.all(saves.map(save => files.discardPath(save.path)));
+    }
   }
 
   return {
-    saveImage: request => saveImage(request).finally(() => files.discardPath(request.path)),
+    saveImage: async request => (await commitImages([await stageImage(request)]))[0],
+    stageImage,
+    commitImages,
   };
 }

@@ -17,7 +17,7 @@ import {
 import type { Language } from '@/src/types/language.type';
 import type { SelectionTag, Tag } from '@/src/types/meme.type';
 
-import { resolveTagSpellings } from './library/resolve-tags';
+import { loadTagSpellings } from './library/tag-spellings';
 import type { ServiceContext } from './service-context';
 
 /** What `restoreTag` needs to reverse a deletion. */
@@ -59,10 +59,8 @@ export function createTagService({ database, recordWriter }: ServiceContext): Ta
   }
 
   async function addTags(memeIds: string[], names: string[]): Promise<{ refusedCount: number }> {
-    const tags = await resolveTagSpellings(
-      database,
-      names.map(name => ({ name: parseTagName(name), curatedLanguages: [] })),
-    );
+    const typedTags = names.map(name => ({ name: parseTagName(name), curatedLanguages: [] }));
+    const tags = typedTags.map(await loadTagSpellings(database, typedTags));
     let refusedCount = 0;
     await recordWriter.editMemes(memeIds, (record, now) => {
       const taggedRecord = addRecordTags(record, tags, now);

@@ -21,7 +21,7 @@ const PERMANENT_ERROR_CODES: ErrorCode[] = [
 
 async function saveEntry(
   { platform: { fileStore }, files }: ServiceContext,
-  saveService: SaveService,
+  saveService: Pick<SaveService, 'saveImage'>,
   entryPath: string,
 ): Promise<SaveResult> {
   const manifestText = await fileStore.readText(`${entryPath}/${INBOX_FORMAT.manifestName}`);
@@ -45,7 +45,7 @@ async function saveEntry(
 /** Saves one entry, and removes it only after the commit or a permanent failure. */
 export async function importEntry(
   context: ServiceContext,
-  saveService: SaveService,
+  saveService: Pick<SaveService, 'saveImage'>,
   entryName: string,
 ): Promise<SaveResult['status'] | 'incomplete'> {
   const { platform, files } = context;
