@@ -4,7 +4,7 @@ import { listLatinWords } from '@/src/libs/search/spelling';
 import { listTagSuffixes, normalizeTagName } from '@/src/libs/search/tag-matching';
 import type { SqlExecutor } from '@/src/models/database';
 import { replaceTagSuffixes, type TagSuffixes } from '@/src/models/search-tag-suffix.model';
-import { deleteUnusedWords, updateWordCounts } from '@/src/models/search-word.model';
+import { updateWordCounts } from '@/src/models/search-word.model';
 
 /** The searchable content of one live meme. */
 export interface SearchDocument {
@@ -51,35 +51,6 @@ function buildIndexRow(
   ];
 }
 
-async function deleteIndexRows(transaction: SqlExecutor, sortKeys: number[]): Promise<void> {
-  await updateWordCounts(transaction, '-', sortKeys);
-  await transaction.queryRows(
-    'DELETE FROM searchIndex WHERE rowid IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(sortKeys)],
-  );
-}
-
-async function insertIndexRows(
-  transaction: SqlExecutor,
-  documents: SearchDocument[],
-): Promise<void> {
-  const indexedTags = analyzeTags(documents);
-  // FTS5 writes a new segment each time that a rowid is lower than the one before it.
-  const rows = documents
-    .map(document => buildIndexRow(document, indexedTags))
-    .sort(([leftSortKey], [rightSortKey]) => leftSortKey - rightSortKey);
-  await transaction.queryRows(
-    `INSERT INTO searchIndex (rowid, tokens, words)
-      SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
-    [JSON.stringify(rows)],
-  );
-  const sortKeys = documents.map(document => document.sortKey);
-  await updateWordCounts(transaction, '+', sortKeys);
-  if (indexedTags.size > 0) {
-    await replaceTagSuffixes(transaction, [...indexedTags.values()]);
-  }
-}
-
 /** Updates the full-text index, the close-match words and the tag autocomplete table. */
 export async function updateSearchIndex(
   transaction: SqlExecutor,
@@ -89,9 +60,32 @@ export async function updateSearchIndex(
   if (sortKeys.length === 0) {
     return;
   }
-  await deleteIndexRows(transaction, sortKeys);
-  if (documents.length > 0) {
-    await insertIndexRows(transaction, documents);
+  const indexedTags = analyzeTags(documents);
+  // FTS5 writes a new segment each time that a rowid is lower than the one before it.
+  const rows = documents
+    .map(document => buildIndexRow(document, indexedTags))
+    .sort(([leftSortKey], [rightSortKey]) => leftSortKey - rightSortKey);
+
+  await updateWordCounts(
+    transaction,
+    sortKeys,
+    rows.flatMap(([, , words]) => words),
+  );
+  if (removedSortKeys.length > 0) {
+    await transaction.queryRows(
+      'DELETE FROM searchIndex WHERE rowid IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(removedSortKeys)],
+    );
   }
-  await deleteUnusedWords(transaction);
+  if (rows.length > 0) {
+    // A replacement writes one segment, where a deletion and an insertion would write two.
+    await transaction.queryRows(
+      `INSERT OR REPLACE INTO searchIndex (rowid, tokens, words)
+        SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
+      [JSON.stringify(rows)],
+    );
+  }
+  if (indexedTags.size > 0) {
+    await replaceTagSuffixes(transaction, [...indexedTags.values()]);
+  }
 }

@@ -1,21 +1,24 @@
 import type { SqlExecutor } from '@/src/models/database';
 
-/** Adds (`+`) or subtracts (`-`) the words of the index rows with `sortKeys`. */
+/**
+ * Subtracts the words of the index rows with `sortKeys`, and adds `addedWords`. Call it before those
+ * rows change. It writes only the net changes, which are few when a meme keeps its text.
+ */
 export async function updateWordCounts(
   transaction: SqlExecutor,
-  sign: '+' | '-',
   sortKeys: number[],
+  addedWords: string[],
 ): Promise<void> {
   await transaction.queryRows(
     `INSERT INTO searchWords (word, memeCount)
-      SELECT word.value, ${sign}count(*) FROM searchIndex, json_each(searchIndex.words) AS word
-      WHERE searchIndex.rowid IN (SELECT value FROM json_each(?)) GROUP BY word.value
+      SELECT word, sum(change) FROM (
+        SELECT entry.value AS word, -1 AS change FROM searchIndex, json_each(searchIndex.words) AS entry
+        WHERE searchIndex.rowid IN (SELECT value FROM json_each(?))
+        UNION ALL SELECT value, 1 FROM json_each(?)
+      ) WHERE true GROUP BY word HAVING sum(change) != 0
       ON CONFLICT (word) DO UPDATE SET memeCount = memeCount + excluded.memeCount`,
-    [JSON.stringify(sortKeys)],
+    [JSON.stringify(sortKeys), JSON.stringify(addedWords)],
   );
-}
-
-export async function deleteUnusedWords(transaction: SqlExecutor): Promise<void> {
   await transaction.queryRows('DELETE FROM searchWords WHERE memeCount = 0');
 }
 

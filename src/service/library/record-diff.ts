@@ -10,7 +10,8 @@ export function getChangedTagEntries(
   previous: MemeRecord | undefined,
   next: MemeRecord,
 ): TagEntry[] {
-  return next.tags.filter(entry => !previous?.tags.some(other => areValuesEqual(entry, other)));
+  const previousEntries = new Map(previous?.tags.map(entry => [entry.nameKey, entry]));
+  return next.tags.filter(entry => !areValuesEqual(entry, previousEntries.get(entry.nameKey)));
 }
 
 export function hasTextChanged(previous: MemeRecord | undefined, next: MemeRecord): boolean {
