@@ -23,6 +23,19 @@ async function confirmDeletion(user) {
 }
 
 describe('grid', () => {
+  it('re-renders only the tile whose text arrives, and does not reload the list', async () => {
+    const { services, memes } = await renderLibrary({ text: 'a' }, { text: 'b' });
+    // A tile asks for its URI once in each render.
+    const getImageUri = jest.spyOn(services.memeService, 'getImageUri');
+    const listMemes = jest.spyOn(services.memeService, 'listMemes');
+
+    await services.recognitionService.correctText(memes[0].id, 'c');
+
+    await expectTiles(['c', 'b']);
+    expect(getImageUri.mock.calls).toMatchObject([[{ id: memes[0].id }]]);
+    expect(listMemes).not.toHaveBeenCalled();
+  });
+
   it('labels a tile with its tags and its text', async () => {
     await renderLibrary({ tags: ['cats', 'work'], text: 'monday\nagain' });
 
