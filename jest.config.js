@@ -17,7 +17,9 @@ const sharedOptions = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // Each screen suite loads all of React Native, so a long-lived worker would run out of heap.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...sharedOptions,

@@ -3,12 +3,7 @@ import { readFileSync, rmSync } from 'node:fs';
 import sharp from 'sharp';
 
 import { readFixture } from '@/test/support/images';
-import {
-  createTestServices,
-  listMemes,
-  saveMeme,
-  saveMemes,
-} from '@/test/support/test-services';
+import { createTestServices, listMemes, saveMeme, saveMemes } from '@/test/support/test-services';
 
 async function shareMeme({ platform, shareService }, memeId) {
   await shareService.shareMemes([memeId]);

@@ -1,10 +1,5 @@
 import { generateImage } from '@/test/support/images';
-import {
-  createTestServices,
-  getMeme,
-  saveMeme,
-  saveMemes,
-} from '@/test/support/test-services';
+import { createTestServices, getMeme, saveMeme, saveMemes } from '@/test/support/test-services';
 
 const TWENTY_TAGS = Array.from({ length: 20 }, (_, index) => `tag ${index}`);
 
