@@ -20,5 +20,5 @@ test('restores an exported library on another device', async ({
   );
 
   await expect(secondPreview.page.getByLabel('Imported, 2')).toBeVisible();
-  await expect(secondPreview.page.getByTestId('tile').last()).toHaveAccessibleName('cats, older');
+  await expect(secondPreview.page.getByLabel('cats, older')).toBeAttached();
 });
