@@ -29,6 +29,8 @@ test('a save, a tag removal and a deletion cross between two devices', async ({
   await expectTiles(b, ['cat, work, monday']);
 
   await test.step('a save on B reaches A with its text', async () => {
+    // The meme can arrive before its text, and A's own recognition must not supply one.
+    await a.controls.holdOcrJobs();
     await b.pickFiles(
       () => b.page.getByRole('button', { name: t('import.add') }).click(),
       [{ bytes: readFixture('static.webp'), text: 'friday' }],
