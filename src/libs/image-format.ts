@@ -10,6 +10,9 @@ export const IMAGE_FORMATS: Record<MimeType, { extension: string; label: string 
   'image/gif': { extension: 'gif', label: 'GIF' },
 };
 
+/** A SHA-256 digest in lowercase hex. */
+export const CONTENT_HASH_PATTERN = /^[0-9a-f]{64}$/;
+
 const SIGNATURE_BYTE_COUNT = 32;
 // magic-bytes.js knows only two of the HEIF brands, and misses the 10-bit and sequence ones.
 const HEIF_FILE_TYPE_BOX = /^ftyp(heic|heix|hevc|hevx|heim|heis|mif1|msf1)$/;

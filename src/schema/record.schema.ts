@@ -1,6 +1,7 @@
 import Joi from 'joi';
 
 import { countCodePoints } from '@/src/libs/clean-text';
+import { CONTENT_HASH_PATTERN } from '@/src/libs/image-format';
 import { MAX_TAG_LENGTH, MAX_TEXT_LENGTH } from '@/src/libs/limits';
 import { getTagNameKey } from '@/src/libs/tag-name';
 import { LANGUAGES } from '@/src/types/language.type';
@@ -25,7 +26,7 @@ function createStringSchema(maxCodePointCount: number): Joi.StringSchema {
 }
 
 export const timestampSchema = Joi.number().integer().min(0).max(MAX_TIMESTAMP);
-export const contentHashSchema = Joi.string().pattern(/^[0-9a-f]{64}$/);
+export const contentHashSchema = Joi.string().pattern(CONTENT_HASH_PATTERN);
 export const sourceSchema = Joi.valid('import', 'share', 'curated');
 export const curatedIdSchema = createStringSchema(MAX_CURATED_ID_LENGTH).allow(null);
 export const tagNameSchema = createStringSchema(MAX_TAG_LENGTH);

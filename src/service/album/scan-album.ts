@@ -1,5 +1,5 @@
 import { processInBatches } from '@/src/libs/batches';
-import { getFileNameHash } from '@/src/libs/image-format';
+import { CONTENT_HASH_PATTERN, getFileNameHash } from '@/src/libs/image-format';
 import {
   deleteAlbumAssets,
   insertAlbumAsset,
@@ -10,8 +10,6 @@ import { selectAlbumState, updateAlbumId } from '@/src/models/album-state.model'
 import type { PhotosAlbum } from '@/src/types/platform';
 
 import { trackProgress, type AlbumRun } from './album-run';
-
-const CONTENT_HASH_PATTERN = /^[0-9a-f]{64}$/;
 
 /**
  * The app names each photo after its meme's content hash. The name identifies a converted copy,
