@@ -10,6 +10,5 @@ export function createFileKeyValueStore(fileStore: FileStore, directory: string)
     getItem: async key =>
       (await fileStore.pathExists(getPath(key))) ? fileStore.readText(getPath(key)) : null,
     setItem: (key, value) => fileStore.writeText(getPath(key), value),
-    removeItem: key => fileStore.deletePath(getPath(key)),
   };
 }

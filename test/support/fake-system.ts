@@ -58,8 +58,5 @@ export function createMemoryKeyValueStore(): KeyValueStore {
     async setItem(key, value) {
       values.set(key, value);
     },
-    async removeItem(key) {
-      values.delete(key);
-    },
   };
 }
